@@ -1,0 +1,27 @@
+import removeAccents from 'remove-accents';
+import { limits } from './limits';
+
+export function foldForSearch(text: string): string {
+  return removeAccents(text.normalize('NFKD').toLowerCase())
+    .replace(/[\u0300-\u036f]|['’@]/g, '')
+    .replace(/ß/g, 'ss')
+    .replace(/ς/g, 'σ')
+    .replace(/[\s_.,-]+/g, ' ')
+    .trim();
+}
+
+function prefixes(phrase: string): string[] {
+  const characters = Array.from(phrase).slice(0, limits.searchQuery);
+  return characters.map((_, end) => characters.slice(0, end + 1).join(''));
+}
+
+/** Every folded query that should find a member: the start of any word of their name or handle. */
+export function searchTerms(handle: string, displayName: string): string[] {
+  const phrases = [handle, displayName].flatMap(name => {
+    const words = foldForSearch(name).split(' ');
+    return words.map((_, first) =>
+      [...words.slice(first), ...words.slice(0, first)].join(' '),
+    );
+  });
+  return [...new Set(phrases.flatMap(prefixes))];
+}

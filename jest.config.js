@@ -1,0 +1,30 @@
+const untranspiled = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@legendapp',
+  '@dr.pogodin',
+  '@reduxjs',
+  '@?firebase',
+  'lucide-react-native',
+  'react-redux',
+  'react-error-boundary',
+  'immer',
+  'nanoid',
+  'direction',
+  'supercluster',
+  'kdbush',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['domain', 'mobile/src', 'dev'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+  testTimeout: 60000,
+};

@@ -1,0 +1,96 @@
+import { Fragment, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { randomId } from '@porchlight/domain/ids';
+import { radii } from '../theme/tokens';
+import { explain } from '../utils/errors';
+import { ConfirmDialog } from './ConfirmDialog';
+import { ListRow } from './ListRow';
+import { OverlaysContext, type Overlays, type ToastAction } from './overlays';
+import { Sheet } from './Sheet';
+import { useAnnouncement } from './useAnnouncement';
+
+type Toast = { key: string; text: string; action?: ToastAction };
+
+// iOS drops a picker or dialog that opens while a modal is still leaving.
+const MODAL_EXIT_MS = 100;
+
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const [modal, setModal] = useState<ReactNode>(null);
+  const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(toast?.text);
+
+  const overlays = useMemo<Overlays>(() => {
+    const close = () => setModal(null);
+    const closeFully = () => {
+      close();
+      return new Promise<void>(resolve => setTimeout(resolve, MODAL_EXIT_MS));
+    };
+    const tell: Overlays['tell'] = (text, action) =>
+      setToast({ key: randomId(), text, action });
+    const tellFailure = (error: unknown) => tell(explain(error));
+    const present: Overlays['present'] = render => {
+      Keyboard.dismiss();
+      setModal(<Fragment key={randomId()}>{render(close)}</Fragment>);
+    };
+
+    return {
+      tell,
+      tellFailure,
+      present,
+      confirm: question =>
+        new Promise(resolve =>
+          present(() => (
+            <ConfirmDialog
+              {...question}
+              onAnswer={answer => resolve(closeFully().then(() => answer))}
+            />
+          )),
+        ),
+      menu: (title, actions) =>
+        present(() => (
+          <Sheet title={title} onClose={close}>
+            <View>
+              {actions
+                .filter(action => action !== false)
+                .map(({ label, onPress, ...look }) => (
+                  <ListRow
+                    key={label}
+                    title={label}
+                    onPress={() =>
+                      closeFully().then(onPress).catch(tellFailure)
+                    }
+                    {...look}
+                  />
+                ))}
+            </View>
+          </Sheet>
+        )),
+    };
+  }, []);
+
+  return (
+    <OverlaysContext value={overlays}>
+      {children}
+      {modal}
+      {toast && (
+        <Snackbar
+          key={toast.key}
+          visible
+          duration={toast.action ? 7000 : 4000}
+          action={toast.action}
+          onDismiss={() => setToast(null)}
+          wrapperStyle={styles.aboveBars}
+          style={styles.toast}
+        >
+          {toast.text}
+        </Snackbar>
+      )}
+    </OverlaysContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveBars: { bottom: 150 },
+  toast: { borderRadius: radii.media },
+});

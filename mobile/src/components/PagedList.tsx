@@ -1,0 +1,136 @@
+import {
+  LegendList,
+  type LegendListProps,
+  type LegendListRef,
+} from '@legendapp/list/react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import type { PullToRefreshProps } from '../device/basics';
+import { useDevice } from '../device/device';
+import { arrange } from '../theme/arrange';
+import { colors, space } from '../theme/tokens';
+import { Hint } from './Hint';
+import { LoadingShapes, type LoadingShape } from './LoadingShapes';
+import { PillButton } from './PillButton';
+
+export type Paging = {
+  status: 'loading' | 'ready' | 'failed';
+  hasMore?: boolean;
+  loadMore?(): void;
+  refresh?(): Promise<unknown>;
+};
+
+export type PagedListProps<Item> = Omit<
+  LegendListProps<Item>,
+  'data' | 'renderItem' | 'children'
+> & {
+  ref?: Ref<LegendListRef>;
+  data: readonly Item[];
+  renderItem(row: { item: Item; index: number }): ReactElement | null;
+  paging: Paging;
+  shape: LoadingShape;
+  empty: ReactElement;
+};
+
+const ROWS_THAT_SCROLL = 10;
+
+/** Whole pages can be hidden from a viewer, and a short list never scrolls to ask for more. */
+export function useFilledScreen(rows: number, paging: Paging) {
+  const { status, hasMore, loadMore } = paging;
+  useEffect(() => {
+    if (status === 'ready' && hasMore && rows < ROWS_THAT_SCROLL) {
+      loadMore?.();
+    }
+  }, [status, hasMore, loadMore, rows]);
+}
+
+export function WithoutRows({
+  paging,
+  shape,
+  empty,
+}: Pick<PagedListProps<never>, 'paging' | 'shape' | 'empty'>) {
+  if (paging.status === 'failed') {
+    return (
+      <Hint
+        icon={CloudOff}
+        title="Couldn’t load this"
+        text="Check your connection, then try again."
+        action={paging.refresh && { label: 'Retry', onPress: paging.refresh }}
+      />
+    );
+  }
+  return paging.status === 'loading' || paging.hasMore ? (
+    <LoadingShapes shape={shape} />
+  ) : (
+    empty
+  );
+}
+
+export function MoreRows({ paging }: { paging: Paging }) {
+  return paging.hasMore ? (
+    <View style={styles.more}>
+      {paging.status === 'failed' ? (
+        <PillButton
+          compact
+          look="quiet"
+          label="Couldn’t load more. Retry"
+          onPress={paging.refresh}
+        />
+      ) : (
+        <ActivityIndicator
+          aria-label="Loading more"
+          animating={paging.status === 'loading'}
+        />
+      )}
+    </View>
+  ) : null;
+}
+
+export function PagedList<Item>({
+  paging,
+  shape,
+  empty,
+  ...list
+}: PagedListProps<Item>) {
+  const { PullToRefresh } = useDevice();
+  const [refreshing, setRefreshing] = useState(false);
+  useFilledScreen(list.data.length, paging);
+
+  async function refresh() {
+    setRefreshing(true);
+    await paging.refresh?.();
+    setRefreshing(false);
+  }
+
+  const drawList: PullToRefreshProps['children'] = control => (
+    <LegendList
+      recycleItems={false}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={paging.loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={control}
+      ListEmptyComponent={
+        <WithoutRows paging={paging} shape={shape} empty={empty} />
+      }
+      ListFooterComponent={
+        list.data.length > 0 ? <MoreRows paging={paging} /> : null
+      }
+      style={arrange.fill}
+      {...list}
+    />
+  );
+
+  return paging.refresh ? (
+    <PullToRefresh refreshing={refreshing} onRefresh={refresh}>
+      {drawList}
+    </PullToRefresh>
+  ) : (
+    drawList()
+  );
+}
+
+const styles = StyleSheet.create({
+  more: { alignItems: 'center', padding: space.lg },
+});
