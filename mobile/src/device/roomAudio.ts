@@ -2,15 +2,21 @@ import type { IceSettings } from '@porchlight/domain/rooms';
 
 export type AudioTrack = { enabled: boolean };
 
-type Description = { type: string | null; sdp?: string };
+type Description = { type: 'offer' | 'answer'; sdp: string };
+
+type Metered = {
+  getStats(): Promise<{
+    forEach(visit: (entry: { audioLevel?: number }) => void): void;
+  }>;
+};
 
 export type Transceiver = {
   direction: string;
-  readonly sender: { replaceTrack(track: AudioTrack | null): Promise<void> };
-  readonly receiver: { readonly track: AudioTrack | null };
+  readonly sender: Metered & {
+    replaceTrack(track: AudioTrack | null): Promise<void>;
+  };
+  readonly receiver: Metered & { readonly track: AudioTrack | null };
 };
-
-type Statistic = { type: string; audioLevel?: number };
 
 /** The part of RTCPeerConnection that react-native-webrtc and browsers share. */
 export type PeerConnection = {
@@ -19,11 +25,10 @@ export type PeerConnection = {
   readonly localDescription: { sdp: string } | null;
   addTransceiver(kind: 'audio', init: { direction: 'sendrecv' }): unknown;
   getTransceivers(): Transceiver[];
-  createOffer(): Promise<Description>;
-  createAnswer(): Promise<Description>;
-  setLocalDescription(description: Partial<Description>): Promise<void>;
+  createOffer(): Promise<{ sdp?: string }>;
+  createAnswer(): Promise<{ sdp?: string }>;
+  setLocalDescription(description: Description): Promise<void>;
   setRemoteDescription(description: Description): Promise<void>;
-  getStats(): Promise<{ forEach(visit: (entry: Statistic) => void): void }>;
 };
 
 type ConnectionSettings = {

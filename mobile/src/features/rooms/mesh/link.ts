@@ -67,11 +67,10 @@ export function openLink(
   }
 
   async function describeSelf(type: 'offer' | 'answer') {
-    await connection.setLocalDescription(
-      await (type === 'offer'
-        ? connection.createOffer()
-        : connection.createAnswer()),
-    );
+    const { sdp = '' } = await (type === 'offer'
+      ? connection.createOffer()
+      : connection.createAnswer());
+    await connection.setLocalDescription({ type, sdp });
     await gathered;
     return restrictSdp(connection.localDescription?.sdp ?? '', reach);
   }
@@ -109,13 +108,12 @@ export function openLink(
       applyFlow();
     },
 
-    /** From 0 to 1: of what arrives (`inbound-rtp`) or of what is sent (`media-source`). */
-    async level(source: 'inbound-rtp' | 'media-source') {
+    /** From 0 to 1. */
+    async level(side: 'sender' | 'receiver') {
+      const stats = await transceiver?.[side].getStats();
       let loudest = 0;
-      (await connection.getStats()).forEach(({ type, audioLevel = 0 }) => {
-        if (type === source) {
-          loudest = Math.max(loudest, audioLevel);
-        }
+      stats?.forEach(({ audioLevel = 0 }) => {
+        loudest = Math.max(loudest, audioLevel);
       });
       return loudest;
     },

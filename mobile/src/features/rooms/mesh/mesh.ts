@@ -110,8 +110,8 @@ export function createMesh(options: MeshOptions) {
       ? [...peers.values()]
           .map(peer => peer.connectedLink())
           .find(Boolean)
-          ?.level('media-source')
-      : peers.get(memberId)?.connectedLink()?.level('inbound-rtp');
+          ?.level('sender')
+      : peers.get(memberId)?.connectedLink()?.level('receiver');
 
   function watch() {
     const audible = stage.speakerIds.filter(id => isAudible(stage, id));
@@ -124,12 +124,12 @@ export function createMesh(options: MeshOptions) {
 
   return {
     update(nextStage: Stage, nextHidden: readonly string[]) {
-      const lostVoice =
-        (isAudible(stage, selfId) && !isAudible(nextStage, selfId)) ||
-        (isSpeaker(selfId) && !nextStage.speakerIds.includes(selfId));
       if (closed) {
         return;
       }
+      const lostVoice =
+        (isAudible(stage, selfId) && !isAudible(nextStage, selfId)) ||
+        (isSpeaker(selfId) && !nextStage.speakerIds.includes(selfId));
       stage = nextStage;
       hidden = nextHidden;
       if (lostVoice) {
