@@ -10,11 +10,17 @@ type Holder = { use: AudioUse; stop(): void | Promise<void> };
 /** The phone has one audio session, so one thing sounds or records at a time. */
 export function createAudioSession() {
   let holder: Holder | null = null;
+  let handovers: Promise<unknown> = Promise.resolve();
   const listeners = new Set<() => void>();
 
   function handTo(next: Holder | null) {
     holder = next;
     listeners.forEach(listener => listener());
+  }
+
+  /** A holder that was overtaken may itself still be waiting for the one before it. */
+  async function silence(previous: Holder | null) {
+    await Promise.all([handovers, previous?.stop()]);
   }
 
   return {
@@ -36,8 +42,10 @@ export function createAudioSession() {
         }
       };
       handTo(claimant);
+      const handover = silence(previous);
+      handovers = Promise.allSettled([handover]);
       try {
-        await previous?.stop();
+        await handover;
       } catch (error) {
         release();
         throw error;
