@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { emailSchema } from './account';
 import { birthDateSchema, utcOffsetSchema } from './age';
 import { idSchema } from './ids';
 import { codeSchema } from './invites';
@@ -19,6 +20,7 @@ export const callableInputs = {
     utcOffset: utcOffsetSchema,
     acceptsRules: z.literal(true),
   }),
+  correctEmail: z.object({ email: emailSchema }),
   redeemInvite: z.object({ code: codeSchema }),
   createProfile: profileSchema.extend({ handle: handleSchema }),
   renewInvites: nothing,

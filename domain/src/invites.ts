@@ -26,8 +26,6 @@ export const inviteSchema = z.object({
   ownerId: z.string().nullable(),
   usedBy: z.string().nullable(),
   state: z.enum(['unused', 'used', 'revoked']),
-  /** Made by a moderator or the operator, beyond a member's own three. */
-  extra: z.boolean(),
   expiresAt: z.number(),
 });
 export type Invite = z.infer<typeof inviteSchema>;

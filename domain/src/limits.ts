@@ -29,7 +29,7 @@ export const limits = {
 
   photosPerPost: 10,
   photoDescription: 300,
-  mediaUrl: 500,
+  mediaUrl: 1000,
   mediaPixels: 20000,
   imageBytes: 15 * MEGABYTE,
   videoBytes: 100 * MEGABYTE,

@@ -4,6 +4,8 @@ import { excerpt } from './text';
 import { contentSchema } from './visibility';
 
 export const messageSchema = contentSchema.extend({
+  // Not stored: the rules close a whole conversation while one side is suspended.
+  authorActive: z.boolean().default(true),
   senderId: z.string(),
   text: z.string(),
   media: mediaRefSchema.nullable(),

@@ -10,6 +10,7 @@ export const refusals = {
   tooFast: 'That’s a lot at once. Wait a minute and try again.',
   gone: 'That is no longer available.',
   underAge: `You need to be ${limits.minimumAge} or older to join Porchlight.`,
+  emailTaken: 'That email already has an account. Try signing in.',
   codeUnknown: 'We don’t know that code. Check it and try again.',
   codeUsed: 'That code has already been used. Ask for a new one.',
   codeRevoked: 'That code was withdrawn. Ask for a new one.',
@@ -25,6 +26,7 @@ export const refusals = {
   handNotRaised: 'They have lowered their hand.',
   stageFull: `A room has at most ${limits.roomSpeakers} speakers.`,
   alreadyDecided: 'Another moderator has already decided this.',
+  reasonNeeded: 'Give a reason. The member will see it.',
   ownCase: 'Another moderator has to decide a case about you.',
 } as const;
 

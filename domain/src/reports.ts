@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import { messagePath, pairId } from './ids';
 import { limits } from './limits';
 import { mediaRefSchema } from './media';
+import { refusals } from './refusals';
 import { line, paragraphs } from './text';
 
 const targetSchema = z.object({
@@ -52,16 +53,11 @@ export const complaintSchema = z.object({
 });
 export type Complaint = z.infer<typeof complaintSchema>;
 
-const stateSchema = z.enum(['open', 'actioned', 'dismissed']);
 const filedSchema = z.object({
   id: z.string(),
   reason: z.enum(reportReasons),
   note: z.string(),
 });
-
-export const reportSchema = targetSchema
-  .merge(filedSchema)
-  .extend({ state: stateSchema });
 
 const evidenceSchema = z.object({
   title: z.string(),
@@ -72,7 +68,6 @@ export type Evidence = z.infer<typeof evidenceSchema>;
 
 export const caseSchema = targetSchema.extend({
   id: z.string(),
-  state: stateSchema,
   authorId: z.string(),
   authorName: z.string(),
   inviterName: z.string().nullable(),
@@ -92,7 +87,7 @@ export type Verdict = z.infer<typeof verdictSchema>;
 
 export const moderatorReasonSchema = line(
   limits.moderatorReason,
-  'Give a reason. The member will see it.',
+  refusals.reasonNeeded,
 );
 
 export const logEntrySchema = z.object({

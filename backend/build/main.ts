@@ -1,0 +1,3 @@
+import { buildBackend, copySettings } from './buildBackend';
+
+await copySettings(await buildBackend());

@@ -1,0 +1,97 @@
+import { randomId } from '@porchlight/domain/ids';
+import { leaveAllRooms } from '../rooms/roomStore';
+import { auth, db, matching } from '../platform/firestore';
+import { deleteAll, inPages, updateAll } from '../platform/pages';
+
+// Each deletion fires the trigger that corrects counts, timelines and notifications.
+const owned = {
+  follows: ['followerId', 'followeeId'],
+  blocks: ['blockerId', 'blockedId'],
+  posts: ['authorId'],
+  comments: ['authorId'],
+  stories: ['authorId'],
+  rooms: ['hostId'],
+  likes: ['userId'],
+  rsvps: ['userId'],
+  storyViews: ['userId'],
+  notifications: ['userId', 'actorId'],
+  handles: ['uid'],
+};
+
+const keptWithoutName = {
+  inviteCodes: ['ownerId', 'usedBy'],
+  accounts: ['invitedBy'],
+  places: ['createdBy'],
+};
+
+const pairs = (fieldsOf: Record<string, string[]>) =>
+  Object.entries(fieldsOf).flatMap(([collection, fields]) =>
+    fields.map(field => ({ collection, field })),
+  );
+
+async function eraseConversations(uid: string) {
+  const conversations = db
+    .collection('conversations')
+    .where('memberIds', 'array-contains', uid)
+    .limit(1);
+  for (;;) {
+    const [conversation] = (await conversations.get()).docs;
+    if (!conversation) {
+      return;
+    }
+    await deleteAll(conversation.ref.collection('messages'));
+    await deleteAll(conversation.ref.collection('markers'));
+    for (const memberId of conversation.get('memberIds')) {
+      await db.doc(`users/${memberId}/inbox/${uid}`).delete();
+    }
+    await conversation.ref.delete();
+  }
+}
+
+// A case stays open when its reporter leaves, who may be leaving because of it.
+const unnameReports = (uid: string) =>
+  inPages(matching('reports', 'reporterId', uid), (reports, tx) =>
+    reports.forEach(report => {
+      tx.delete(report.ref);
+      tx.set(db.doc(`reports/${randomId()}`), {
+        ...report.data(),
+        reporterId: null,
+      });
+    }),
+  );
+
+/** Safe to cut off and run again: `access` goes last, and marks the work as unfinished. */
+export async function eraseAccount(uid: string) {
+  await auth.deleteUsers([uid]);
+  await leaveAllRooms(uid, { forget: true });
+  for (const { collection, field } of pairs(owned)) {
+    await deleteAll(matching(collection, field, uid));
+  }
+  await eraseConversations(uid);
+  await unnameReports(uid);
+  await deleteAll(
+    matching('inviteCodes', 'ownerId', uid).where('state', 'in', [
+      'unused',
+      'revoked',
+    ]),
+  );
+  await deleteAll(
+    matching('places', 'createdBy', uid).where('status', 'in', [
+      'pending',
+      'rejected',
+    ]),
+  );
+  for (const { collection, field } of pairs(keptWithoutName)) {
+    await updateAll(matching(collection, field, uid), { [field]: null });
+  }
+  await db.recursiveDelete(db.doc(`users/${uid}`));
+  for (const collection of [
+    'budgets',
+    'records',
+    'suspensions',
+    'accounts',
+    'access',
+  ]) {
+    await db.doc(`${collection}/${uid}`).delete();
+  }
+}

@@ -1,0 +1,57 @@
+import type { Access } from '@porchlight/domain/account';
+import { DAY, MINUTE, SECOND } from '@porchlight/domain/limits';
+import { applyStanding } from '../moderation/standing';
+import { callable } from '../platform/callable';
+import { db, matching, readAccess } from '../platform/firestore';
+import { deleteAll } from '../platform/pages';
+import { refusal } from '../platform/refusal';
+import { every, onChange } from '../platform/triggers';
+import { eraseAccount } from './erase';
+
+const FRESH_SIGN_IN_MS = 5 * MINUTE;
+const RECEIPT_LIFETIME_MS = 180 * DAY;
+
+export const deleteAccount = callable(
+  'deleteAccount',
+  { for: 'signedIn' },
+  async (_, { uid, token, hidden }) => {
+    if (Date.now() - token.auth_time * SECOND > FRESH_SIGN_IN_MS) {
+      throw refusal('signedOut');
+    }
+    await db.doc(`access/${uid}`).set({
+      status: 'deleting',
+      role: 'member',
+      hasProfile: false,
+      hidden,
+      suspensionReason: null,
+    } satisfies Access);
+  },
+);
+
+export const onAccess = onChange<Access>(
+  'access',
+  async ({ id, before, after, touches }) => {
+    if (!after || !touches('status')) {
+      return;
+    }
+    if ((await readAccess(id))?.status === 'deleting') {
+      await eraseAccount(id);
+    } else if ([before?.status, after.status].includes('suspended')) {
+      await applyStanding(id);
+    }
+  },
+);
+
+export const sweepAccounts = every('60 minutes', async () => {
+  const unfinished = await matching('access', 'status', 'deleting')
+    .limit(20)
+    .get();
+  for (const { id } of unfinished.docs) {
+    await eraseAccount(id);
+  }
+  await deleteAll(
+    db
+      .collectionGroup('receipts')
+      .where('createdAt', '<', new Date(Date.now() - RECEIPT_LIFETIME_MS)),
+  );
+});

@@ -1,0 +1,59 @@
+import { conversationIdOf } from '@porchlight/domain/ids';
+import { previewOf, type Message } from '@porchlight/domain/messages';
+import { dataOf, db, readAccess } from '../platform/firestore';
+
+export const messagesIn = (conversationId: string) =>
+  db
+    .collection(`conversations/${conversationId}/messages`)
+    .where('status', '==', 'visible');
+
+export const unreadFrom = (conversationId: string, senderId: string) =>
+  messagesIn(conversationId)
+    .where('senderId', '==', senderId)
+    .where('readAt', '==', null);
+
+/** Rebuilds a conversation and both inbox entries from its messages, so counts cannot drift. */
+export function syncConversation(memberId: string, peerId: string) {
+  const id = conversationIdOf(memberId, peerId);
+
+  return db.runTransaction(async tx => {
+    const sideOf = async (self: string, other: string) => {
+      const [access, unread] = await Promise.all([
+        readAccess(self, tx),
+        tx.get(unreadFrom(id, other).count()),
+      ]);
+      return {
+        entry: db.doc(`users/${self}/inbox/${other}`),
+        exists: access !== undefined,
+        open: access?.status === 'active' && !access.hidden.includes(other),
+        unread: unread.data().count,
+      };
+    };
+    const [latest, ...sides] = await Promise.all([
+      tx.get(messagesIn(id).orderBy('sentAt', 'desc').limit(1)),
+      sideOf(memberId, peerId),
+      sideOf(peerId, memberId),
+    ]);
+    const last = dataOf<Message>(latest.docs[0]);
+    const lastMessageAt = latest.docs[0]?.get('sentAt');
+
+    if (last && sides.every(({ exists }) => exists)) {
+      tx.set(db.doc(`conversations/${id}`), {
+        memberIds: id.split('_'),
+        lastMessageAt,
+      });
+    }
+    for (const { entry, unread } of sides) {
+      if (last && sides.every(({ open }) => open)) {
+        tx.set(entry, {
+          lastMessageAt,
+          lastMessageId: last.id,
+          preview: previewOf(last),
+          unread,
+        });
+      } else {
+        tx.delete(entry);
+      }
+    }
+  });
+}

@@ -1,0 +1,60 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Notification } from '@porchlight/domain/notifications';
+import { namesAnyOf } from '@porchlight/domain/ids';
+import type { Derived } from '../platform/effects';
+import {
+  db,
+  fixedId,
+  isPresent,
+  read,
+  readAccess,
+} from '../platform/firestore';
+
+type News = Omit<Notification, 'id' | 'read' | 'detail'> & {
+  detail?: string;
+  /** One cause notifies each member once. */
+  cause: string;
+};
+
+/** The notification to store, or null where its reader must not hear of it. */
+export async function notificationOf({
+  cause,
+  detail = '',
+  createdAt,
+  ...news
+}: News): Promise<Derived | null> {
+  const { userId, actorId, targetId } = news;
+  if (userId === actorId) {
+    return null;
+  }
+  const [reader, actor] = await Promise.all([
+    readAccess(userId),
+    actorId ? readAccess(actorId) : undefined,
+  ]);
+  if (
+    !isPresent(reader) ||
+    (actorId && !isPresent(actor)) ||
+    namesAnyOf(`${actorId}/${targetId}`, reader.hidden)
+  ) {
+    return null;
+  }
+  return {
+    path: `notifications/${actorId ?? 'community'}_${fixedId(cause, userId)}`,
+    fields: { detail },
+    initial: {
+      ...news,
+      read: false,
+      actorActive: actor?.status !== 'suspended',
+      createdAt: new Date(createdAt),
+    },
+  };
+}
+
+/** For news that stands by itself, from within the transaction that causes it. */
+export async function notify(tx: Transaction, news: News) {
+  const notification = await notificationOf(news);
+  if (notification && !(await read(notification.path))) {
+    const { path, initial, fields } = notification;
+    tx.set(db.doc(path), { ...initial, ...fields });
+  }
+}

@@ -1,0 +1,9 @@
+import { callable } from './callable';
+
+export const serverTime = callable(
+  'serverTime',
+  { for: 'member' },
+  async () => ({
+    now: Date.now(),
+  }),
+);
