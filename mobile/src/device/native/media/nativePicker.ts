@@ -1,4 +1,3 @@
-import { CachesDirectoryPath, copyFile } from '@dr.pogodin/react-native-fs';
 import {
   launchCamera,
   launchImageLibrary,
@@ -6,11 +5,9 @@ import {
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import { randomId } from '@porchlight/domain/ids';
 import { limits } from '@porchlight/domain/limits';
 import { Problem } from '../../../utils/errors';
 import type { MediaPicker, PickerRequest } from '../../media';
-import { uriOf } from './appFolder';
 
 const problems: Partial<Record<ErrorCode, string>> = {
   camera_unavailable: 'The camera isn’t available on this device.',
@@ -38,21 +35,12 @@ function launch({ source, accept, limit }: PickerRequest) {
   });
 }
 
-/** A `content://` address is the member's own file, which must be neither changed nor removed. */
-async function temporaryCopy(uri: string) {
-  if (!uri.startsWith('content:')) {
-    return uri;
-  }
-  const path = `${CachesDirectoryPath}/${randomId()}`;
-  await copyFile(uri, path);
-  return uriOf(path);
-}
-
 export const nativePicker: MediaPicker = async request => {
   const { assets = [], errorCode, errorMessage } = await launch(request);
   if (errorCode) {
     const problem = problems[errorCode];
     throw problem ? new Problem(problem) : new Error(errorMessage ?? errorCode);
   }
-  return Promise.all(assets.flatMap(({ uri }) => uri ?? []).map(temporaryCopy));
+  // `uri` is the library's own copy. `originalPath` is the member's file, and is never touched.
+  return assets.flatMap(({ uri }) => uri ?? []);
 };

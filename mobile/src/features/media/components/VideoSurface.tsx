@@ -1,11 +1,16 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type { MediaRef } from '@porchlight/domain/media';
 import { BUSY_IN_ROOM } from '../../../audio/audioSession';
 import { Notice } from '../../../components/Notice';
 import { useDevice } from '../../../device/device';
-import { space } from '../../../theme/tokens';
+import { colors, space } from '../../../theme/tokens';
 import { logFailure } from '../../../utils/errors';
 import { useMediaUri } from '../lib/useMediaUri';
 import { useVideoTurn } from '../lib/useVideoTurn';
@@ -75,7 +80,7 @@ function Playback({
         />
       ) : null}
       {!settled && turn !== 'over' && (
-        <ActivityIndicator aria-label="Loading the video" />
+        <ActivityIndicator aria-label="Loading the video" color={colors.lamp} />
       )}
       {turn === 'refused' && (
         <View style={styles.notice}>
