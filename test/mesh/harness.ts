@@ -25,8 +25,8 @@ export async function join(page, id, ice = { reach: 'local', servers: [] }) {
   };
 }
 
-/** Runs `use` in a browser of its own. Members on the pages that it opens can link up. */
-export async function withMeshPages(use) {
+/** Runs `scenario` in a browser of its own. Members on the pages that it opens can link up. */
+export async function withMeshPages(scenario) {
   const server = await createServer({
     configFile: false,
     root: import.meta.dirname,
@@ -45,7 +45,7 @@ export async function withMeshPages(use) {
         console.warn(message.text());
       }
     });
-    return await use(async () => {
+    return await scenario(async () => {
       const page = await context.newPage();
       await page.goto(server.resolvedUrls.local[0]);
       return page;

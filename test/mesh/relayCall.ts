@@ -41,6 +41,17 @@ const heardBy = member => expect.poll(() => growth(member, 'energy'));
 const seenBy = (member, what) =>
   expect.poll(async () => (await member.seen())[what]);
 
+/** Speech still arrives, and none of it is played. */
+async function expectSilenced(member) {
+  await heardBy(member).toBe(0);
+  const [energy, bytes] = await Promise.all([
+    growth(member, 'energy'),
+    growth(member, 'bytesReceived'),
+  ]);
+  expect(energy).toBe(0);
+  expect(bytes).toBeGreaterThan(1000);
+}
+
 async function expectOnlyRelaySeen(member) {
   const sdp = (await member.seen()).signals.map(each => each.sdp).join('');
   const addresses = sdp.match(/\d+(\.\d+){3}|(?<=IP6 )\S+/g);
@@ -60,6 +71,12 @@ async function expectOnlyRelaySeen(member) {
 test('a call through the relay', call =>
   withMeshPages(async openPage => {
     const [ada, ben] = await startCall(openPage, Date.now());
+    const reconnect = async epoch => {
+      await ben.mesh('reconnect');
+      await seenBy(ada, 'signals').toContainEqual(
+        expect.objectContaining({ kind: 'answer', epoch }),
+      );
+    };
 
     await call.test('the listener hears the speaker', async () => {
       await heardBy(ben).toBeGreaterThan(SPEECH);
@@ -75,23 +92,19 @@ test('a call through the relay', call =>
     });
 
     await call.test('sound comes back after a reconnect', async () => {
-      await ben.mesh('reconnect');
-      await seenBy(ada, 'signals').toContainEqual(
-        expect.objectContaining({ kind: 'answer', epoch: 2 }),
-      );
+      await reconnect(2);
       await heardBy(ada).toBeGreaterThan(SPEECH);
       await heardBy(ben).toBeGreaterThan(SPEECH);
     });
 
     await call.test('an app that ignores its mute is not heard', async () => {
       await show([ada], stageOf(BOTH, BOTH, ['ben']));
-      await heardBy(ada).toBe(0);
-      const [energy, bytes] = await Promise.all([
-        growth(ada, 'energy'),
-        growth(ada, 'bytesReceived'),
-      ]);
-      expect(energy).toBe(0);
-      expect(bytes).toBeGreaterThan(1000);
+      await expectSilenced(ada);
+    });
+
+    await call.test('nor is it heard on a new link', async () => {
+      await reconnect(3);
+      await expectSilenced(ada);
     });
 
     await call.test("each side saw only the relay's address", async () => {

@@ -9,6 +9,13 @@ const call: Call = {
     connection.onconnectionstatechange = onStateChange;
     connection.ontrack = ({ track }) => {
       player.srcObject = new MediaStream([track]);
+      // Chromium sounds a disabled track once an element loads it, until it is disabled anew.
+      player.onloadedmetadata = () => {
+        if (!track.enabled) {
+          track.enabled = true;
+          track.enabled = false;
+        }
+      };
     };
     return {
       connection,

@@ -50,6 +50,7 @@ export const runRoomService = (use: keyof typeof serviceTypes) =>
       body: 'Tap to go back to Porchlight.',
       android: {
         channelId,
+        smallIcon: 'ic_notification',
         asForegroundService: true,
         foregroundServiceTypes: serviceTypes[use],
         pressAction: { id: 'default' },
