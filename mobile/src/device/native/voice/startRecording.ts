@@ -1,4 +1,5 @@
 import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
+import InCallManager from 'react-native-incall-manager';
 import { createSound, type AudioSet } from 'react-native-nitro-sound';
 import { randomId } from '@porchlight/domain/ids';
 import { SECOND } from '@porchlight/domain/limits';
@@ -20,7 +21,6 @@ export async function startRecording(
   onTick: (tick: RecorderTick) => void,
 ): Promise<Recording> {
   const recorder = createSound();
-  const detach = () => recorder.removeRecordBackListener();
   const path = `${CachesDirectoryPath}/${randomId()}.m4a`;
 
   recorder.setSubscriptionDuration(VOICE_TICK_MS / SECOND);
@@ -32,5 +32,14 @@ export async function startRecording(
     }),
   );
 
-  return { stop: () => recorder.stopRecorder().finally(detach) };
+  // Auto-lock would send the app to the background, and so end a long recording.
+  InCallManager.setKeepScreenOn(true);
+
+  return {
+    stop: () =>
+      recorder.stopRecorder().finally(() => {
+        recorder.removeRecordBackListener();
+        InCallManager.setKeepScreenOn(false);
+      }),
+  };
 }

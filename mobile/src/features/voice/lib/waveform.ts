@@ -27,7 +27,10 @@ export function encodeWaveform(levels: number[]): string {
     .join('');
 }
 
+/** Picks among the bars, since a second averaging would flatten speech to one height. */
 export function decodeWaveform(waveform: string, count: number): number[] {
-  const digits = [...waveform].map(digit => parseInt(digit, 36) || 0);
-  return resample(digits, count).map(digit => digit / TOP_DIGIT);
+  return Array.from({ length: count }, (_, bar) => {
+    const digit = waveform.charAt(Math.floor((bar * waveform.length) / count));
+    return (parseInt(digit, 36) || 0) / TOP_DIGIT;
+  });
 }
