@@ -29,16 +29,17 @@ export function PhotoCarousel({ photos }: PhotoCarouselProps) {
     }
   }
 
+  const open = (index: number) =>
+    present(close => (
+      <PhotoViewer photos={photos} first={index} onClose={close} />
+    ));
+
   const pages = photos.map((photo, index) => (
     <Tappable
       key={`${index} ${photo.url}`}
       aria-label={photoLabel(photo, index, photos.length)}
       accessibilityHint="Opens it full screen"
-      onPress={() =>
-        present(close => (
-          <PhotoViewer photos={photos} first={index} onClose={close} />
-        ))
-      }
+      onPress={() => open(index)}
       style={alone ? arrange.fill : pageSize}
     >
       {Math.abs(index - shown) <= 1 && (
