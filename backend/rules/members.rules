@@ -23,6 +23,10 @@ match /users/{uid} {
     && (incoming().avatarUrl == null || isUrl(incoming().avatarUrl));
 }
 
+match /profileChanges/{uid} {
+  allow read: if isMember();
+}
+
 match /follows/{id} {
   allow get: if isMember()
     && maySee(resource.data.followerId) && maySee(resource.data.followeeId);

@@ -29,6 +29,11 @@ export const newPasswordSchema = z
 
 export const passwordSchema = z.string().min(1, 'Enter your password.');
 
+export const credentialsSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+});
+
 export const eligibilitySchema = z.object({
   birthDate: birthDateSchema.refine(
     day => isOldEnough(day, Date.now(), utcOffsetOf(new Date())),

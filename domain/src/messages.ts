@@ -15,7 +15,7 @@ export const messageSchema = contentSchema.extend({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-/** One member's view of a conversation. Its id is the other member's. */
+/** One member's view of a conversation. Its id is theirs paired with the other member's. */
 export const inboxEntrySchema = z.object({
   id: z.string(),
   lastMessageAt: z.number(),

@@ -117,3 +117,4 @@ export const suspensionSchema = z.object({
   reason: z.string(),
   createdAt: z.number(),
 });
+export type Suspension = z.infer<typeof suspensionSchema>;

@@ -1,4 +1,5 @@
 import { randomId } from '@porchlight/domain/ids';
+import { inboxEntry } from '../messages/conversation';
 import { leaveAllRooms } from '../rooms/roomStore';
 import { auth, db, matching } from '../platform/firestore';
 import { deleteAll, inPages, updateAll } from '../platform/pages';
@@ -42,7 +43,7 @@ async function eraseConversations(uid: string) {
     await deleteAll(conversation.ref.collection('messages'));
     await deleteAll(conversation.ref.collection('markers'));
     for (const memberId of conversation.get('memberIds')) {
-      await db.doc(`users/${memberId}/inbox/${uid}`).delete();
+      await inboxEntry(memberId, uid).delete();
     }
     await conversation.ref.delete();
   }

@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { handleSchema, type Member } from '@porchlight/domain/members';
 import { foldForSearch, searchTerms } from '@porchlight/domain/search';
 import { discardMedia } from '../media/discards';
@@ -22,9 +23,14 @@ const except = (memberIds: string[], unwanted: string[]) =>
 export const onMember = onChange<Member>(
   'users',
   async ({ id, before, touches }) => {
-    if (touches('displayName', 'status', 'underReview')) {
+    if (touches('displayName', 'avatarUrl', 'status', 'underReview')) {
       await applyEffects<Member>(`users/${id}`, member => ({
         documents: [
+          // Phones cache names and avatars, and watch these stubs to learn which are outdated.
+          {
+            path: `profileChanges/${id}`,
+            fields: { changedAt: FieldValue.serverTimestamp() },
+          },
           isListed(member) && {
             path: `directory/${id}`,
             fields: {

@@ -1,8 +1,11 @@
-import { conversationIdOf } from '@porchlight/domain/ids';
+import { conversationIdOf, pairId } from '@porchlight/domain/ids';
 import { previewOf, type Message } from '@porchlight/domain/messages';
 import { dataOf, db, readAccess } from '../platform/firestore';
 
-export const messagesIn = (conversationId: string) =>
+export const inboxEntry = (memberId: string, peerId: string) =>
+  db.doc(`users/${memberId}/inbox/${pairId(memberId, peerId)}`);
+
+const messagesIn = (conversationId: string) =>
   db
     .collection(`conversations/${conversationId}/messages`)
     .where('status', '==', 'visible');
@@ -23,7 +26,7 @@ export function syncConversation(memberId: string, peerId: string) {
         tx.get(unreadFrom(id, other).count()),
       ]);
       return {
-        entry: db.doc(`users/${self}/inbox/${other}`),
+        entry: inboxEntry(self, other),
         exists: access !== undefined,
         open: access?.status === 'active' && !access.hidden.includes(other),
         unread: unread.data().count,
@@ -50,6 +53,7 @@ export function syncConversation(memberId: string, peerId: string) {
           lastMessageId: last.id,
           preview: previewOf(last),
           unread,
+          hasUnread: unread > 0,
         });
       } else {
         tx.delete(entry);

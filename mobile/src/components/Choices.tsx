@@ -1,6 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { arrange } from '../theme/arrange';
+import type { Controlled } from './Field';
+import { FieldFrame } from './FieldFrame';
 import { PillButton } from './PillButton';
 
 export type Choice<Value> = { value: Value; label: string; icon?: LucideIcon };
@@ -9,7 +12,7 @@ type ChoicesProps<Value> = {
   label: string;
   options: readonly Choice<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 export function Choices<Value extends string>({
@@ -33,5 +36,21 @@ export function Choices<Value extends string>({
         />
       ))}
     </View>
+  );
+}
+
+type ChoiceFieldProps<Values extends FieldValues> = Controlled<Values, string> &
+  Pick<ChoicesProps<string>, 'label' | 'options'>;
+
+export function ChoiceField<Values extends FieldValues>({
+  control,
+  name,
+  ...choices
+}: ChoiceFieldProps<Values>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame label={choices.label} error={fieldState.error?.message}>
+      <Choices {...choices} value={field.value} onChange={field.onChange} />
+    </FieldFrame>
   );
 }

@@ -6,7 +6,12 @@ import { radii } from '../theme/tokens';
 import { explain } from '../utils/errors';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ListRow } from './ListRow';
-import { OverlaysContext, type Overlays, type ToastAction } from './overlays';
+import {
+  CoveredContext,
+  OverlaysContext,
+  type Overlays,
+  type ToastAction,
+} from './overlays';
 import { Sheet } from './Sheet';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -71,7 +76,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 
   return (
     <OverlaysContext value={overlays}>
-      {children}
+      <CoveredContext value={modal !== null}>{children}</CoveredContext>
       {modal}
       {toast && (
         <Snackbar

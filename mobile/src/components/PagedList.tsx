@@ -10,7 +10,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import type { PullToRefreshProps } from '../device/basics';
 import { useDevice } from '../device/device';
 import { arrange } from '../theme/arrange';
-import { colors, space } from '../theme/tokens';
+import { sizes, space } from '../theme/tokens';
 import { Hint } from './Hint';
 import { LoadingShapes, type LoadingShape } from './LoadingShapes';
 import { PillButton } from './PillButton';
@@ -71,17 +71,15 @@ export function WithoutRows({
 export function MoreRows({ paging }: { paging: Paging }) {
   return paging.hasMore ? (
     <View style={styles.more}>
-      {paging.status === 'failed' ? (
+      {paging.status === 'loading' ? (
+        <ActivityIndicator aria-label="Loading more" />
+      ) : (
         <PillButton
           compact
           look="quiet"
-          label="Couldn’t load more. Retry"
-          onPress={paging.refresh}
-        />
-      ) : (
-        <ActivityIndicator
-          aria-label="Loading more"
-          animating={paging.status === 'loading'}
+          {...(paging.status === 'failed'
+            ? { label: 'Couldn’t load more. Retry', onPress: paging.refresh }
+            : { label: 'Load more', onPress: paging.loadMore })}
         />
       )}
     </View>
@@ -132,5 +130,9 @@ export function PagedList<Item>({
 }
 
 const styles = StyleSheet.create({
-  more: { alignItems: 'center', padding: space.lg },
+  more: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touch + space.xl,
+  },
 });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { createRequiredContext } from '../utils/requiredContext';
 
 export type MenuAction = {
@@ -32,3 +32,6 @@ export type Overlays = {
 
 export const [OverlaysContext, useOverlays] =
   createRequiredContext<Overlays>('Overlays');
+
+/** True while a sheet or a dialog lies over the screen. */
+export const CoveredContext = createContext(false);

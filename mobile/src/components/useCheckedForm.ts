@@ -8,7 +8,7 @@ import {
 import type { ZodType, ZodTypeDef } from 'zod/v3';
 import { explain, Problem } from '../utils/errors';
 
-type CheckedFormOptions<Values extends FieldValues> = {
+export type CheckedFormOptions<Values extends FieldValues> = {
   schema: ZodType<Values, ZodTypeDef, Values>;
   initial: DefaultValues<NoInfer<Values>>;
   onSubmit(values: Values): unknown;

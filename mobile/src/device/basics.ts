@@ -32,6 +32,8 @@ export type BasicDevice = {
   PullToRefresh: ComponentType<PullToRefreshProps>;
   share(message: string): Promise<void>;
   copyText(text: string): void;
+  /** Reports the link that opened the app, if any, then each later one. */
+  watchLinks(onLink: (url: string) => void): () => void;
   /** Reports the present state, then each change. */
   watchNetwork(onChange: (connected: boolean) => void): () => void;
   /** Reports the present state, then each change. */

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, space } from './tokens';
+import { colors, radii, sizes, space } from './tokens';
 
 /** The arrangements that most views need. */
 export const arrange = StyleSheet.create({
@@ -12,9 +12,17 @@ export const arrange = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
+  spread: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
   stack: { gap: space.md },
   centre: { alignItems: 'center', justifyContent: 'center' },
+  touchable: { minHeight: sizes.touch },
   gutter: { paddingHorizontal: space.lg },
+  listed: { marginHorizontal: space.lg, marginBottom: space.md },
   card: {
     gap: space.md,
     padding: space.md,

@@ -48,3 +48,7 @@ export const counted = (count: number, one: string, many = `${one}s`) =>
 
 export const capitalised = (word: string) =>
   word.charAt(0).toUpperCase() + word.slice(1);
+
+/** The heading above an item in a list by time, if it begins a new day. */
+export const dayHeading = (time: number, previous?: number) =>
+  previous && dayjs(time).isSame(previous, 'day') ? undefined : dayName(time);

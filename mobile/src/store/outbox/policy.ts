@@ -1,0 +1,43 @@
+import { addresseeOf, ownerOf } from '@porchlight/domain/ids';
+import type { Write } from '../../api/writes';
+
+/** Items in one lane go out in order. One lane never waits for another. */
+export function laneOf(write: Write): string {
+  const subject = write.act === 'delete' ? write.targetType : write.act;
+  switch (subject) {
+    case 'post':
+    case 'story':
+    case 'profile':
+      return subject;
+    case 'comment':
+    case 'editComment':
+      return addresseeOf(write.id);
+    case 'message':
+      return `conversation ${addresseeOf(write.id)}`;
+    case 'report':
+      // It shares a lane with a block of the author, after which it would be refused.
+      return ownerOf(write.id);
+    default:
+      return write.id;
+  }
+}
+
+const wantedStates: Write['act'][] = [
+  'like',
+  'rsvp',
+  'follow',
+  'block',
+  'viewStory',
+  'readMessages',
+  'readNotifications',
+];
+
+/** Of several taps on one heart, only the last needs sending. */
+export const supersedes = (next: Write, earlier: Write) =>
+  next.act === earlier.act &&
+  next.id === earlier.id &&
+  wantedStates.includes(next.act);
+
+/** The member did not ask for these, so they are not told about them either. */
+export const isBookkeeping = ({ act }: Write) =>
+  act === 'viewStory' || act === 'readMessages' || act === 'readNotifications';
