@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { Tappable } from '../../../components/Tappable';
+import { Typography } from '../../../components/Typography';
+import { useMember } from '../../../store/hooks';
+import { arrange } from '../../../theme/arrange';
+import { useOpenProfile } from '../../../utils/routes';
+import { timeSince } from '../../../utils/wording';
+import { useName } from '../lib/useName';
+import { MemberAvatar } from './MemberAvatar';
+
+type BylineProps = {
+  memberId: string;
+  at?: number;
+  edited?: boolean;
+  small?: boolean;
+};
+
+/** A member's avatar, name and handle, which open their profile. */
+export function Byline({ memberId, at, edited, small }: BylineProps) {
+  const handle = useMember(memberId)?.handle;
+  const name = useName(memberId);
+  const openProfile = useOpenProfile();
+  const facts = [at && timeSince(at), edited && 'edited'].filter(Boolean);
+
+  return (
+    <Tappable
+      onPress={() => openProfile(memberId)}
+      style={[arrange.row, arrange.shrink, arrange.touchable]}
+    >
+      <MemberAvatar id={memberId} size={small ? 'small' : 'medium'} />
+      <View style={arrange.shrink}>
+        <Typography variant="strong" numberOfLines={1}>
+          {name}
+        </Typography>
+        <Typography variant="caption" tone="soft" numberOfLines={2}>
+          {[handle && `@${handle}`, ...facts].filter(Boolean).join(' · ')}
+        </Typography>
+      </View>
+    </Tappable>
+  );
+}
