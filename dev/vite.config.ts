@@ -22,13 +22,14 @@ const worklets: Plugin = {
   name: 'worklets',
   transform: {
     filter: {
-      id: /\/mobile\/src\/.*\.tsx?$/,
+      id: /\/(mobile\/src|react-native-zoom-toolkit)\/.*\.[jt]sx?$/,
       code: /react-native-(reanimated|gesture-handler)/,
     },
     async handler(code, filename) {
       const result = await transformAsync(code, {
         filename,
         configFile: false,
+        parserOpts: { plugins: ['typescript', 'jsx'] },
         plugins: ['react-native-worklets/plugin'],
       });
       return result?.code;
@@ -48,7 +49,11 @@ export default defineConfig(({ mode }) => {
     plugins: [react(), worklets],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {
-      rolldownOptions: { resolve: { extensions }, transform: { define } },
+      rolldownOptions: {
+        plugins: [worklets],
+        resolve: { extensions },
+        transform: { define },
+      },
     },
     build: {
       rolldownOptions: {

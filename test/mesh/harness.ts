@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 import { createServer } from 'vite';
-import { chromiumLaunchOptions } from '../support/chromium';
+import { chromiumLaunchOptions } from '../../dev/chromium';
 
 export const stageOf = (memberIds, speakerIds, mutedIds = []) => ({
   seats: Object.fromEntries(memberIds.map(id => [id, id])),
