@@ -7,6 +7,7 @@ import {
 import {
   AccessibilityInfo,
   DeviceEventEmitter,
+  Linking,
   NativeModules,
   Platform,
   RefreshControl,
@@ -28,6 +29,9 @@ Object.assign(NativeModules, {
   },
 });
 const { nativeBasics } = require('./nativeBasics');
+
+const listenToDevice = (event, listener) =>
+  DeviceEventEmitter.addListener(event, listener);
 
 describe('the share sheet', () => {
   const failure = new Error('Failed to open share dialog');
@@ -94,9 +98,7 @@ test('follows the network without probing any address, and takes unknown as conn
 test('reports the screen reader at once, then each change', async () => {
   const onChange = jest.fn();
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
-  AccessibilityInfo.addEventListener.mockImplementation((event, listener) =>
-    DeviceEventEmitter.addListener(event, listener),
-  );
+  AccessibilityInfo.addEventListener.mockImplementation(listenToDevice);
 
   const stop = nativeBasics.watchScreenReader(onChange);
   await waitFor(() => expect(onChange).toHaveBeenCalled());
@@ -105,6 +107,23 @@ test('reports the screen reader at once, then each change', async () => {
   DeviceEventEmitter.emit('screenReaderChanged', true);
 
   expect(onChange.mock.calls).toEqual([[true], [false]]);
+});
+
+test.each([
+  ['porchlight://invite/ABCD2345', ['porchlight://invite/ABCD2345']],
+  [null, []],
+])('opened by %s, reports that link and later ones', async (initial, first) => {
+  const links = [];
+  Linking.getInitialURL.mockResolvedValue(initial);
+  Linking.addEventListener.mockImplementation(listenToDevice);
+
+  const stop = nativeBasics.watchLinks(url => links.push(url));
+  await Linking.getInitialURL();
+  DeviceEventEmitter.emit('url', { url: 'porchlight://post/one' });
+  stop();
+  DeviceEventEmitter.emit('url', { url: 'porchlight://post/two' });
+
+  expect(links).toEqual([...first, 'porchlight://post/one']);
 });
 
 test('pulling a list refreshes it', () => {

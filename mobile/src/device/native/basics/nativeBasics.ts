@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
-import { AccessibilityInfo, Share } from 'react-native';
+import { AccessibilityInfo, Linking, Share } from 'react-native';
 import { logFailure } from '../../../utils/errors';
 import type { BasicDevice } from '../../basics';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -20,6 +20,15 @@ export const nativeBasics: BasicDevice = {
   },
 
   copyText: text => Clipboard.setString(text),
+
+  watchLinks(onLink) {
+    Linking.getInitialURL().then(
+      url => url && onLink(url),
+      logFailure('reading the link that opened the app'),
+    );
+    const listener = Linking.addEventListener('url', ({ url }) => onLink(url));
+    return () => listener.remove();
+  },
 
   // `null` means not known yet, which is no reason to hold anything back.
   watchNetwork: onChange =>
