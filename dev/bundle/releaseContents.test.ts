@@ -1,4 +1,3 @@
-import { testLogins } from '../seed/testLogins';
 import { ANDROID_BYTECODE_LIMIT, releaseFaults } from './releaseContents';
 
 const code = 'projectId:"porchlight-example";fallback:"http://localhost:8081/"';
@@ -23,7 +22,7 @@ test('a bundle with only the entry and the two local services passes', () => {
 });
 
 test.each([
-  ...[testLogins[0].email, 'demo-porchlight', '10.0.2.2:9099'].map(text => [
+  ...['@porchlight.test', 'demo-porchlight', '10.0.2.2:9099'].map(text => [
     text,
     { code: code + text },
   ]),

@@ -15,10 +15,10 @@ export const ANDROID_BYTECODE_LIMIT = 6_542_012;
 
 const loopbackHosts = ['127.0.0.1', 'localhost', '10.0.2.2'];
 
-// A test login is found by its address, since its password is the app's name.
+// A test login is found by its mail domain, since its password is the app's name.
 const forbiddenAnywhere = [
   demoFirebaseOptions.projectId,
-  ...testLogins.map(login => login.email),
+  ...new Set(testLogins.map(({ email }) => email.slice(email.indexOf('@')))),
   ...loopbackHosts.flatMap(host =>
     Object.values(devPorts).map(port => `${host}:${port}`),
   ),
