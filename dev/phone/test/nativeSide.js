@@ -1,5 +1,6 @@
 // Plays the native half of each library: with its own mock where it ships one,
 // and otherwise with the least that lets its JavaScript load.
+import { jest } from '@jest/globals';
 import 'react-native-gesture-handler/jestSetup';
 import { NativeModules } from 'react-native';
 
