@@ -8,7 +8,7 @@ import { browserBasics } from './basics/browserBasics';
 import { firebase } from './browserFirebase';
 import { browserPermissions } from './browserPermissions';
 import { browserMap } from './map/browserMap';
-import { browserMedia } from './media/browserMedia';
+import { browserMedia } from './pictures/browserMedia';
 import { browserRooms } from './rooms/browserRooms';
 import { browserVoice } from './voice/browserVoice';
 
