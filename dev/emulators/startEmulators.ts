@@ -98,11 +98,9 @@ export async function startEmulators({
   cli.all.pipe(createWriteStream(log));
 
   let stopping = false;
-  const exited = cli.then(
-    () =>
-      stopping ||
-      stopWith(`The emulators stopped: ${path.relative('.', log)} says why.`),
-  );
+  const fail = () =>
+    stopWith(`The emulators stopped: ${path.relative('.', log)} says why.`);
+  const exited = cli.then(() => stopping || fail());
   async function stop() {
     stopping ||= cli.kill('SIGINT');
     await exited;
@@ -113,10 +111,14 @@ export async function startEmulators({
   process.on('exit', () => stopping || cli.kill('SIGINT'));
 
   await new Promise<void>(resolve =>
-    createInterface(cli.all).on(
-      'line',
-      line => line.includes('All emulators ready') && resolve(),
-    ),
+    createInterface(cli.all).on('line', line => {
+      if (line.includes('Failed to load function')) {
+        fail();
+      }
+      if (line.includes('All emulators ready')) {
+        resolve();
+      }
+    }),
   );
   Object.assign(process.env, {
     GCLOUD_PROJECT: projectId,

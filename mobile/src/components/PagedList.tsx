@@ -105,7 +105,6 @@ export function PagedList<Item>({
   const drawList: PullToRefreshProps['children'] = control => (
     <LegendList
       recycleItems={false}
-      keyboardShouldPersistTaps="handled"
       onEndReached={paging.loadMore}
       onEndReachedThreshold={1}
       refreshControl={control}

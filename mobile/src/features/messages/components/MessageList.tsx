@@ -78,8 +78,6 @@ export function MessageList({
           maintainScrollAtEnd
           maintainScrollAtEndThreshold={NEAR_END}
           maintainVisibleContentPosition
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
           onStartReached={paging.loadMore}
           onScroll={({ nativeEvent }) =>
             setLeftAt(isNearEnd(nativeEvent) ? null : (leftAt ?? lastId))
