@@ -8,8 +8,10 @@ export type TextPart =
 
 const SAFE_LINK = /^(https?:\/\/|mailto:)/i;
 const TYPOGRAPHY = /[‘’“”«»…–—]/g;
+// Accented letters go on with the word, or "@josé" would mention @jos.
+const IN_WORD = '[\\w@\\u00c0-\\u024f\\u0300-\\u036f\\u1e00-\\u1eff]';
 const MENTION = new RegExp(
-  `((?<![\\w@])@\\w{${limits.handleMin},${limits.handleMax}}(?![\\w@]))`,
+  `((?<!${IN_WORD})@\\w{${limits.handleMin},${limits.handleMax}}(?!${IN_WORD}))`,
 );
 
 function splitMentions(text: string): TextPart[] {

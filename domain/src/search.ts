@@ -1,12 +1,16 @@
 import removeAccents from 'remove-accents';
 import { limits } from './limits';
 
+// Accents, then the vowel signs of Hebrew and Arabic, which are seldom typed.
+const MARKS = /[\u0300-\u036f\u05b0-\u05bd\u05c1-\u05c2\u064b-\u065f]/g;
+
 export function foldForSearch(text: string): string {
   return removeAccents(text.normalize('NFKD').toLowerCase())
-    .replace(/[\u0300-\u036f]|['’@]/g, '')
+    .replace(MARKS, '')
+    .replace(/['‘’@]/g, '')
     .replace(/ß/g, 'ss')
     .replace(/ς/g, 'σ')
-    .replace(/[\s_.,-]+/g, ' ')
+    .replace(/[\s_.,()"“”-]+/g, ' ')
     .trim();
 }
 

@@ -4,7 +4,9 @@ import { z } from 'zod/v3';
 
 // Rules count UTF-16 units, so both sides allow this many for each character.
 const UNITS_PER_CHARACTER = 16;
-const VISIBLE = /[^\s\u200b-\u200f\u2060\u2800\u3164]/;
+// Not space, nor the joiners, direction marks and fillers that pasting leaves behind.
+const VISIBLE =
+  /[^\ufe00-\ufe0f\s\u00ad\u061c\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0\ufffc]/;
 
 export const countCharacters = countGraphemes;
 
@@ -42,9 +44,11 @@ export const paragraphs = limited(tidyText);
 export const line = limited(tidyLine);
 
 export function firstCharacters(text: string, count: number): string {
-  return Array.from(splitGraphemes(text.slice(0, count * UNITS_PER_CHARACTER)))
-    .slice(0, count)
-    .join('');
+  // Cutting by units can leave half of a surrogate pair, which is not valid text.
+  const start = text
+    .slice(0, count * UNITS_PER_CHARACTER)
+    .replace(/[\ud800-\udbff]$/, '');
+  return Array.from(splitGraphemes(start)).slice(0, count).join('');
 }
 
 export function excerpt(text: string, count = 100): string {
