@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { limits } from '@porchlight/domain/limits';
-import manifest from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 
 const backend = path.join(import.meta.dirname, '..');
 const external = ['firebase-admin', 'firebase-functions'] as const;
