@@ -57,7 +57,7 @@ function changesOnly(fields) {
 
 function isNewId(id, suffix) {
   return id == me() + '_' + id.split('_')[1] + suffix
-    && id.matches('[A-Za-z0-9_]{1,150}')
+    && id.matches('[A-Za-z0-9]{1,40}(_[A-Za-z0-9]{1,40}){1,3}')
     && incoming().key == id;
 }
 

@@ -5,9 +5,12 @@ import { callable } from '../platform/callable';
 import { db, read } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
 import { iceSettingsFor } from './iceSettings';
-import { changeLiveRoom, liveRooms, saveRoom } from './roomStore';
+import { changeLiveRoom, liveRoomsQuery, roomsOf, saveRoom } from './roomStore';
 import { roomSettings } from './settings';
 import { afterAction, ended, unseated } from './stage';
+
+// Short enough that the id of a report, which contains it, can still be moderated.
+const ROOM_ID = /^([^_]+)_[^_]{1,40}$/;
 
 const beat = (tx: Transaction, roomId: string, uid: string) =>
   tx.set(db.doc(`rooms/${roomId}/heartbeats/${uid}`), { at: new Date() });
@@ -23,24 +26,20 @@ export const startRoom = callable(
   'startRoom',
   { for: 'member', perMinute: 5 },
   async ({ roomId, title }, { uid }) => {
-    const [hostId, ...rest] = roomId.split('_');
-    if (hostId !== uid || rest.length !== 1) {
+    if (ROOM_ID.exec(roomId)?.[1] !== uid) {
       throw refusal('invalid');
     }
     await requireProfile(uid);
-    for (const earlier of await liveRooms(uid)) {
-      if (earlier.id !== roomId) {
-        await changeLiveRoom(earlier.id, ended);
-      }
-    }
     await db.runTransaction(async tx => {
       if (await read(`rooms/${roomId}`, tx)) {
         return;
       }
+      const earlier = await tx.get(liveRoomsQuery(uid));
+      roomsOf(earlier.docs).forEach(room => saveRoom(tx, ended(room)));
       beat(tx, roomId, uid);
       saveRoom(tx, {
         id: roomId,
-        hostId,
+        hostId: uid,
         title,
         state: 'live',
         status: 'visible',

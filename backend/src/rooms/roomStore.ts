@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { Room } from '@porchlight/domain/rooms';
 import { dataOf, db, matching, read } from '../platform/firestore';
@@ -38,12 +38,17 @@ export const changeLiveRoom = (
     return true;
   });
 
-export async function liveRooms(hostId?: string): Promise<Room[]> {
+export function liveRoomsQuery(hostId?: string) {
   const live = matching('rooms', 'state', 'live');
+  return hostId ? live.where('hostId', '==', hostId) : live;
+}
+
+export const roomsOf = (documents: DocumentSnapshot[]) =>
+  documents.flatMap(room => dataOf<Room>(room) ?? []);
+
+export async function liveRooms(hostId?: string): Promise<Room[]> {
   const rooms: Room[] = [];
-  await inPages(hostId ? live.where('hostId', '==', hostId) : live, page =>
-    rooms.push(...page.flatMap(room => dataOf<Room>(room) ?? [])),
-  );
+  await inPages(liveRoomsQuery(hostId), page => rooms.push(...roomsOf(page)));
   return rooms;
 }
 
