@@ -1,8 +1,9 @@
-import { randomId } from '@porchlight/domain/ids';
-import { inboxEntry } from '../messages/conversation';
+import { otherOfPair, ownerOf, randomId } from '@porchlight/domain/ids';
+import { eraseConversation } from '../messages/conversation';
 import { leaveAllRooms } from '../rooms/roomStore';
-import { auth, db, matching } from '../platform/firestore';
+import { db, matching } from '../platform/firestore';
 import { deleteAll, inPages, updateAll } from '../platform/pages';
+import { deleteSignIn } from './signIn';
 
 // Each deletion fires the trigger that corrects counts, timelines and notifications.
 const owned = {
@@ -40,12 +41,10 @@ async function eraseConversations(uid: string) {
     if (!conversation) {
       return;
     }
-    await deleteAll(conversation.ref.collection('messages'));
-    await deleteAll(conversation.ref.collection('markers'));
-    for (const memberId of conversation.get('memberIds')) {
-      await inboxEntry(memberId, uid).delete();
-    }
-    await conversation.ref.delete();
+    await eraseConversation(
+      ownerOf(conversation.id),
+      otherOfPair(conversation.id),
+    );
   }
 }
 
@@ -63,7 +62,7 @@ const unnameReports = (uid: string) =>
 
 /** Safe to cut off and run again: `access` goes last, and marks the work as unfinished. */
 export async function eraseAccount(uid: string) {
-  await auth.deleteUsers([uid]);
+  await deleteSignIn(uid);
   await leaveAllRooms(uid, { forget: true });
   for (const { collection, field } of pairs(owned)) {
     await deleteAll(matching(collection, field, uid));

@@ -5,20 +5,21 @@ import { handlePath } from '../members/handles';
 import { callable } from '../platform/callable';
 import { auth, db, read, readAccess } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
+import { deleteSignIn } from './signIn';
 
 export const createAccount = callable(
   'createAccount',
   { for: 'signedIn' },
   async ({ birthDate, utcOffset }, { uid }) => {
-    const { email } = await auth.getUser(uid);
     await db.runTransaction(async tx => {
       if (await readAccess(uid, tx)) {
         return;
       }
       if (!isOldEnough(birthDate, Date.now(), utcOffset)) {
-        await auth.deleteUser(uid);
+        await deleteSignIn(uid);
         throw refusal('underAge');
       }
+      const { email } = await auth.getUser(uid);
       tx.set(db.doc(`access/${uid}`), {
         status: 'pending_code',
         role: 'member',

@@ -54,4 +54,8 @@ export const sweepAccounts = every('60 minutes', async () => {
       .collectionGroup('receipts')
       .where('createdAt', '<', new Date(Date.now() - RECEIPT_LIFETIME_MS)),
   );
+  // A budget names its owner's last write, and so perhaps a member who has since been erased.
+  await deleteAll(
+    db.collection('budgets').where('spentAt', '<', new Date(Date.now() - DAY)),
+  );
 });

@@ -1,8 +1,9 @@
 import { conversationIdOf, pairId } from '@porchlight/domain/ids';
 import { previewOf, type Message } from '@porchlight/domain/messages';
-import { dataOf, db, readAccess } from '../platform/firestore';
+import { dataOf, db, isPresent, readAccess } from '../platform/firestore';
+import { deleteAll } from '../platform/pages';
 
-export const inboxEntry = (memberId: string, peerId: string) =>
+const inboxEntry = (memberId: string, peerId: string) =>
   db.doc(`users/${memberId}/inbox/${pairId(memberId, peerId)}`);
 
 const messagesIn = (conversationId: string) =>
@@ -15,7 +16,10 @@ export const unreadFrom = (conversationId: string, senderId: string) =>
     .where('senderId', '==', senderId)
     .where('readAt', '==', null);
 
-/** Rebuilds a conversation and both inbox entries from its messages, so counts cannot drift. */
+/**
+ * Rebuilds a conversation and both inbox entries from its messages, so counts cannot drift.
+ * Resolves with false if one of the two accounts is gone.
+ */
 export function syncConversation(memberId: string, peerId: string) {
   const id = conversationIdOf(memberId, peerId);
 
@@ -27,7 +31,7 @@ export function syncConversation(memberId: string, peerId: string) {
       ]);
       return {
         entry: inboxEntry(self, other),
-        exists: access !== undefined,
+        present: isPresent(access),
         open: access?.status === 'active' && !access.hidden.includes(other),
         unread: unread.data().count,
       };
@@ -40,7 +44,8 @@ export function syncConversation(memberId: string, peerId: string) {
     const last = dataOf<Message>(latest.docs[0]);
     const lastMessageAt = latest.docs[0]?.get('sentAt');
 
-    if (last && sides.every(({ exists }) => exists)) {
+    const bothPresent = sides.every(({ present }) => present);
+    if (last && bothPresent) {
       tx.set(db.doc(`conversations/${id}`), {
         memberIds: id.split('_'),
         lastMessageAt,
@@ -59,5 +64,15 @@ export function syncConversation(memberId: string, peerId: string) {
         tx.delete(entry);
       }
     }
+    return bothPresent;
   });
+}
+
+export async function eraseConversation(memberId: string, peerId: string) {
+  const ref = db.doc(`conversations/${conversationIdOf(memberId, peerId)}`);
+  await deleteAll(ref.collection('messages'));
+  await deleteAll(ref.collection('markers'));
+  await inboxEntry(memberId, peerId).delete();
+  await inboxEntry(peerId, memberId).delete();
+  await ref.delete();
 }

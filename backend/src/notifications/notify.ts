@@ -27,9 +27,10 @@ export async function notificationOf({
   if (userId === actorId) {
     return null;
   }
-  const [reader, actor] = await Promise.all([
+  const [reader, actor, marker] = await Promise.all([
     readAccess(userId),
     actorId ? readAccess(actorId) : undefined,
+    read<{ upTo: number }>(`users/${userId}/markers/notifications`),
   ]);
   if (
     !isPresent(reader) ||
@@ -43,7 +44,8 @@ export async function notificationOf({
     fields: { detail },
     initial: {
       ...news,
-      read: false,
+      // A restored notification may have been read, and the same marker would fire no trigger again.
+      read: Math.floor(createdAt) <= (marker?.upTo ?? 0),
       actorActive: actor?.status !== 'suspended',
       createdAt: new Date(createdAt),
     },
