@@ -1,6 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { limits } from '@porchlight/domain/limits';
 import { handleSchema, type Member } from '@porchlight/domain/members';
 import { foldForSearch, searchTerms } from '@porchlight/domain/search';
+import { firstCharacters } from '@porchlight/domain/text';
 import { discardMedia } from '../media/discards';
 import { callable } from '../platform/callable';
 import { applyEffects } from '../platform/effects';
@@ -35,7 +37,11 @@ export const onMember = onChange<Member>(
             path: `directory/${id}`,
             fields: {
               name: foldForSearch(member.displayName),
-              terms: searchTerms(member.handle, member.displayName),
+              terms: searchTerms(
+                member.handle,
+                // The rules cannot count characters exactly, and the terms of a longer name would not fit.
+                firstCharacters(member.displayName, limits.displayName),
+              ),
             },
           },
         ],
