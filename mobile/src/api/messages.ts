@@ -40,6 +40,7 @@ export const unreadConversations = (me: string) =>
     where: [['hasUnread', '==', true]],
     orderBy: 'lastMessageAt',
     pageSize: 10,
+    cached: true,
   });
 
 export const conversation = (me: string, peerId: string) =>

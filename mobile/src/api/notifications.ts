@@ -33,4 +33,5 @@ export const unreadNotifications = (me: string) =>
     where: [...addressedTo(me), ['read', '==', false]],
     orderBy: 'createdAt',
     pageSize: 10,
+    cached: true,
   });

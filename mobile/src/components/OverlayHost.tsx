@@ -26,7 +26,11 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   useAnnouncement(toast?.text);
 
   const overlays = useMemo<Overlays>(() => {
-    const close = () => setModal(null);
+    let isOpen = false;
+    const close = () => {
+      isOpen = false;
+      setModal(null);
+    };
     const closeFully = () => {
       close();
       return new Promise<void>(resolve => setTimeout(resolve, MODAL_EXIT_MS));
@@ -36,7 +40,13 @@ export function OverlayHost({ children }: { children: ReactNode }) {
     const tellFailure = (error: unknown) => tell(explain(error));
     const present: Overlays['present'] = render => {
       Keyboard.dismiss();
-      setModal(<Fragment key={randomId()}>{render(close)}</Fragment>);
+      if (isOpen) {
+        close();
+        setTimeout(() => present(render), MODAL_EXIT_MS);
+      } else {
+        isOpen = true;
+        setModal(<Fragment key={randomId()}>{render(close)}</Fragment>);
+      }
     };
 
     return {

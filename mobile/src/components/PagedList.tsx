@@ -4,7 +4,13 @@ import {
   type LegendListRef,
 } from '@legendapp/list/react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, useState, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { PullToRefreshProps } from '../device/basics';
@@ -24,7 +30,7 @@ export type Paging = {
 
 export type PagedListProps<Item> = Omit<
   LegendListProps<Item>,
-  'data' | 'renderItem' | 'children'
+  'data' | 'ListHeaderComponent' | 'renderItem' | 'children'
 > & {
   ref?: Ref<LegendListRef>;
   data: readonly Item[];
@@ -32,6 +38,7 @@ export type PagedListProps<Item> = Omit<
   paging: Paging;
   shape: LoadingShape;
   empty: ReactElement;
+  header?: ReactNode;
 };
 
 const ROWS_THAT_SCROLL = 10;
@@ -90,6 +97,7 @@ export function PagedList<Item>({
   paging,
   shape,
   empty,
+  header,
   ...list
 }: PagedListProps<Item>) {
   const { PullToRefresh } = useDevice();
@@ -105,8 +113,8 @@ export function PagedList<Item>({
   const drawList: PullToRefreshProps['children'] = control => (
     <LegendList
       recycleItems={false}
-      onEndReached={paging.loadMore}
-      onEndReachedThreshold={1}
+      onEndReached={list.data.length > 0 ? paging.loadMore : undefined}
+      onEndReachedThreshold={0.3}
       refreshControl={control}
       ListEmptyComponent={
         <WithoutRows paging={paging} shape={shape} empty={empty} />
@@ -116,6 +124,7 @@ export function PagedList<Item>({
       }
       style={arrange.fill}
       {...list}
+      ListHeaderComponent={<View>{header}</View>}
     />
   );
 

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { arrange } from '../theme/arrange';
@@ -23,7 +23,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         aria-hidden
         focusable={false}
         tabIndex={-1}
-        onPress={onClose}
+        // While typing, a tap outside means putting the keyboard away, not losing the text.
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         style={styles.scrim}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useEffect } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { pairId } from '@porchlight/domain/ids';
@@ -37,6 +38,12 @@ export function useMember(id: string | null) {
   return useStored(state => (id ? selectMember(state, id) : null));
 }
 
+const NO_COUNTS = { likeCount: 0, commentCount: 0, goingCount: 0 };
+
+// Each count has a view of its own, so one that moves need not render the whole card.
+const sameApartFromCounts = <Row>(a: Row, b: Row) =>
+  a === b || isEqual(a && { ...a, ...NO_COUNTS }, b && { ...b, ...NO_COUNTS });
+
 /** A post, comment, story or message, and whether it is still only on this phone. */
 export function useContent<Row>(
   { act, table, select }: ContentKind<Row>,
@@ -46,7 +53,10 @@ export function useContent<Row>(
     state => (selectItem(state, act, id)?.state ?? 'sent') !== 'sent',
   );
   useWatched(table, unsent ? null : id);
-  return [useStored(state => select(state, id)), unsent] as const;
+  return [
+    useStored(state => select(state, id), sameApartFromCounts),
+    unsent,
+  ] as const;
 }
 
 /** A like, a follow or an "I'm going", with its count. */

@@ -36,22 +36,24 @@ export function selectMark(state: State, act: MarkAct, id: string) {
     return stored;
   }
   const { on, others } = wanted;
-  return {
-    on,
-    count: on
-      ? Math.max(stored.count, others + 1)
-      : Math.min(stored.count, others),
-  };
+  const isCounted = stored.count > others;
+  return { on, count: stored.count + Number(on) - Number(isCounted) };
 }
+
+export const selectStoredCommentCount = (state: State, postId: string) =>
+  selectRow(state, postTable, postId)?.commentCount;
 
 /** The server moves the count and the thread together, so the thread shows what it has counted. */
 export function selectCommentCount(state: State, postId: string) {
-  let count = selectRow(state, postTable, postId)?.commentCount ?? 0;
-  for (const { write, state: delivery } of state.outbox.items) {
+  const stored = selectStoredCommentCount(state, postId) ?? 0;
+  let count = stored;
+  for (const { write, state: delivery, countBefore } of state.outbox.items) {
     const adds = write.act === 'comment';
     if (
       (adds || write.act === 'delete') &&
       delivery !== 'refused' &&
+      // A thread that is closed or partly loaded says nothing, but the count moves.
+      !(delivery === 'sent' && stored !== countBefore) &&
       addresseeOf(write.id) === postId
     ) {
       const isCounted = state.cache.lists[thread(postId).key]?.entries.some(

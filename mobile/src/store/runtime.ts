@@ -67,7 +67,7 @@ export async function openRuntime(
   const persistor = await new Promise<Persistor>(resolve => {
     const restoring = persistStore(store, null, () => resolve(restoring));
   });
-  const save = () => persistor.flush();
+  const save = () => Promise.all([persistor.flush(), shelf.saveAgain()]);
 
   const keepListening = createListening(firebase, store);
   const rows = createRowWatcher(store, keepListening);

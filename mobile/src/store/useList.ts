@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useMemo, useState } from 'react';
 import { namesAnyOf } from '@porchlight/domain/ids';
-import type { ListSource } from '../api/sources';
+import { rowsOf, type ListSource } from '../api/sources';
 import type { Paging } from '../components/PagedList';
 import { health } from './health';
 import { useRuntime, useStored } from './hooks';
@@ -23,7 +23,7 @@ const createListSelector = ({ key, ignoresBlocks }: ListSource) =>
       const deleted = items.flatMap(({ write, state }) =>
         write.act === 'delete' && state !== 'refused' ? [write.id] : [],
       );
-      let waiting = !list || paging;
+      const unread: string[] = [];
       const entries = (list?.entries ?? []).filter(({ id, paths: [path] }) => {
         if (
           deleted.includes(id) ||
@@ -32,13 +32,17 @@ const createListSelector = ({ key, ignoresBlocks }: ListSource) =>
           return false;
         }
         const value = path ? rows[path]?.value : true;
-        waiting ||= value === undefined;
+        if (value === undefined) {
+          unread.push(id);
+        }
         return !!value;
       });
+      const waiting = !list || paging || unread.length > 0;
       const unready = offline ? 'failed' : 'loading';
       const status: Paging['status'] = waiting ? unready : 'ready';
       return {
         entries,
+        unread: unread.join(' '),
         status,
         hasMore: !!list && !list.complete,
         denied: !!list?.denied,
@@ -55,11 +59,22 @@ export function useList(latest: ListSource) {
     hold(source);
   }
 
-  const { lists } = useRuntime();
+  const { lists, rows } = useRuntime();
   useEffect(() => lists.retain(source), [lists, source]);
 
   const select = useMemo(() => createListSelector(source), [source]);
-  const { entries, status, hasMore, denied } = useStored(select, isEqual);
+  const { entries, unread, status, hasMore, denied } = useStored(
+    select,
+    isEqual,
+  );
+  // An entry outside the live pages has nothing else to ask for its rows.
+  useEffect(
+    () =>
+      unread
+        ? rows.retain(unread.split(' ').flatMap(id => rowsOf(source, id)))
+        : undefined,
+    [rows, source, unread],
+  );
   const ids = useMemo(() => entries.map(({ id }) => id), [entries]);
   const paging = useMemo<Paging>(
     () => ({

@@ -1,7 +1,7 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
 import {
   configureFonts,
-  MD3DarkTheme,
+  DefaultTheme,
   type MD3Theme,
 } from 'react-native-paper';
 import { colors, fonts } from './tokens';
@@ -10,12 +10,14 @@ const face = (fontFamily: string) =>
   ({ fontFamily, fontWeight: 'normal' }) as const;
 
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  // Importing MD3DarkTheme would bundle the whole of Paper.
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({
     config: { ...face(fonts.medium), letterSpacing: 0 },
   }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.lamp,
     onPrimary: colors.onLamp,
     background: colors.ground,

@@ -7,13 +7,17 @@ import {
   noEligibility,
 } from '../../features/account/components/EligibilityFields';
 import { JoiningStep } from '../../features/account/components/JoiningStep';
-import { useSession } from '../../features/account/lib/session';
+import {
+  useSession,
+  useSessionState,
+} from '../../features/account/lib/session';
 
 // Here the server judges the age, because only it can delete the sign-in that already exists.
 const schema = eligibilitySchema.extend({ birthDate: birthDateSchema });
 
 export function BirthDateScreen() {
   const { auth, enter } = useSession();
+  const { notice } = useSessionState();
   const form = useCheckedForm({
     schema,
     initial: noEligibility,
@@ -26,7 +30,10 @@ export function BirthDateScreen() {
       text="We still need your birth date."
     >
       <EligibilityFields control={form.control} />
-      <Submit form={form} label="Continue" />
+      <Submit
+        form={{ ...form, failure: form.failure ?? notice }}
+        label="Continue"
+      />
     </JoiningStep>
   );
 }

@@ -14,6 +14,8 @@ import { useCommunity } from '../../config/community';
 import { DeleteAccountSheet } from '../../features/account/components/DeleteAccountSheet';
 import { useShowPolicy } from '../../features/account/lib/useShowPolicy';
 import { useSignOut } from '../../features/account/lib/useSignOut';
+import { useRoomDoor } from '../../features/rooms/lib/roomDoor';
+import { useRoomMoves } from '../../features/rooms/lib/useRoomMoves';
 import { Page } from '../../features/shell/components/Page';
 import { useStored } from '../../store/hooks';
 import type { ScreenProps } from '../../utils/routes';
@@ -24,6 +26,10 @@ export function AccountScreen({ navigation }: ScreenProps<'Settings'>) {
   const email = useStored(state => state.account.identity?.email);
   const showPolicy = useShowPolicy();
   const signOut = useSignOut();
+  const door = useRoomDoor();
+  const { leave } = useRoomMoves();
+  const leaveAndSignOut = async () =>
+    (await leave()) && door.left().then(signOut);
 
   return (
     <Page title="Settings">
@@ -68,7 +74,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Settings'>) {
             icon={LogOut}
             title="Sign out"
             detail={email}
-            onPress={signOut}
+            onPress={leaveAndSignOut}
           />
           <ListRow
             danger

@@ -20,7 +20,8 @@ export function EditPostScreen({ navigation, route }: ScreenProps<'EditPost'>) {
     <Page title={post?.meetup ? 'Edit meetup' : 'Edit post'}>
       {initial ? (
         <WordingForm
-          draftKey={`edit/${postId}`}
+          // A draft belongs to the version that it began from.
+          draftKey={`edit/${postId}/${post.meetup?.cancelled}`}
           kind={post.kind}
           initial={initial}
           label="Save"

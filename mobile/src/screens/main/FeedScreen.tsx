@@ -66,7 +66,7 @@ export function FeedScreen() {
           ...paging,
           refresh: async () => paging.refresh?.().then(jumpToNew),
         }}
-        ListHeaderComponent={<CatchUp postIds={ids} />}
+        header={<CatchUp postIds={ids} />}
         contentContainerStyle={useTabListPadding()}
         empty={quietFeed}
       />

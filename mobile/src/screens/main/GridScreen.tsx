@@ -32,7 +32,7 @@ export function GridScreen() {
         shape="tiles"
         data={ids}
         paging={paging}
-        ListHeaderComponent={RingRow}
+        header={<RingRow />}
         contentContainerStyle={useTabListPadding()}
         empty={
           <Hint

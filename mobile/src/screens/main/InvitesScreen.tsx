@@ -17,7 +17,7 @@ export function InvitesScreen() {
         source={inviteList(useMe())}
         table={inviteTable}
         Card={InviteCard}
-        ListHeaderComponent={
+        header={
           <Typography tone="muted" style={arrange.listed}>
             You can bring three people in. A code lasts 14 days; one that
             expires or is revoked is replaced.

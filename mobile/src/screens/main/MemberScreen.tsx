@@ -44,7 +44,7 @@ function MemberPosts({ member }: { member: Member }) {
       shape={shape}
       data={ids}
       paging={paging}
-      ListHeaderComponent={
+      header={
         <>
           <ProfileHeader member={member} />
           <View style={arrange.listed}>

@@ -45,7 +45,7 @@ function Thread({ postId, title }: { postId: string; title: string }) {
         paging={paging}
         keyExtractor={String}
         renderItem={renderComment}
-        ListHeaderComponent={<PostCard id={postId} unfolded />}
+        header={<PostCard id={postId} unfolded />}
         empty={
           <Hint
             icon={MessageCircle}

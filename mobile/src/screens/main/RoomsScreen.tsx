@@ -40,7 +40,7 @@ export function RoomsScreen() {
         keyExtractor={String}
         renderItem={renderRoom}
         contentContainerStyle={useTabListPadding()}
-        ListHeaderComponent={
+        header={
           ids.length > 0 ? (
             <View style={[arrange.listed, arrange.stack]}>
               <PillButton look="wash" icon={Mic} {...start} />

@@ -6,7 +6,7 @@ import { cache } from '../cache';
 import { selectHidden } from '../selectors';
 import type { MemberStore } from '../state';
 import { SLOW_AFTER_MS, type KeepListening } from './keepListening';
-import { mergePage, type Entry, type Listing } from './mergePage';
+import { joinsUp, mergePage, type Entry, type Listing } from './mergePage';
 import { storedRows } from './parseRow';
 import type { RowWatcher } from './rowWatcher';
 
@@ -43,20 +43,20 @@ export function openLiveList(
     documents: PlainDocument[],
     after: Entry | undefined,
     before: Listing,
+    isFirstAnswer: boolean,
   ) {
     const entries = documents.map(entryOf);
     const full = documents.length === source.pageSize;
-    const merged = mergePage(before, {
-      entries,
-      after,
-      full,
-      ascending: source.ascending,
-    });
+    const page = { entries, after, full, ascending: source.ascending };
+    const merged = mergePage(before, page);
     const hidden = source.ignoresBlocks ? [] : selectHidden(store.getState());
     const ids = entries
       .map(({ id }) => id)
       .filter(id => !namesAnyOf(id, hidden));
-    const listed = new Set(merged.entries.map(({ id }) => id));
+    // Starting over drops entries that the page says nothing about, and those are not in doubt.
+    const listed = new Set(
+      mergePage(listing(), page).entries.map(({ id }) => id),
+    );
     store.dispatch(
       cache.actions.received({
         rows: table && storedRows(table, ids, documents),
@@ -67,10 +67,21 @@ export function openLiveList(
       }),
     );
     const last = entries.at(-1);
-    const joinsUp =
-      merged.entries.at(-1) === last ||
-      before.entries.some(({ id }) => id === last?.id);
-    return joinsUp ? undefined : last;
+    const goesOn = full && (merged.complete || merged.entries.at(-1) !== last);
+    // A list that runs oldest first grows at its end, which nothing has been listening to.
+    const isUnsure =
+      (source.ascending && isFirstAnswer) || !joinsUp(before, page);
+    return goesOn && isUnsure ? last : undefined;
+  }
+
+  const firstPage = () => listing().entries.slice(0, source.pageSize);
+
+  /** The cached first page, which may be on screen, if the new one reaches down to it. */
+  function stillUseful(documents: PlainDocument[]): Listing {
+    const entries = firstPage();
+    return entries.some(({ id }) => id === documents.at(-1)?.id)
+      ? { entries, complete: false }
+      : NOTHING;
   }
 
   function storeDenial() {
@@ -92,13 +103,16 @@ export function openLiveList(
   function openPage(after: Entry | undefined, onFirstAnswer?: () => void) {
     const openedAt = Date.now();
     let answered = false;
-    let releases: (() => void)[] = [];
+    const retainNeeds = (ids: string[]) =>
+      rows.retain(ids.flatMap(id => source.needs?.(id) ?? []));
+    // Cached rows mount a few at a time, and would each ask for a query of their own.
+    let releases = [retainNeeds(after ? [] : firstPage().map(({ id }) => id))];
 
     function hold(ids: string[]) {
       const earlier = releases;
       releases = [
         rows.cover(table ? ids.map(table.path) : []),
-        rows.retain(ids.flatMap(id => source.needs?.(id) ?? [])),
+        retainNeeds(ids),
       ];
       earlier.forEach(release => release());
       if (!answered) {
@@ -113,10 +127,15 @@ export function openLiveList(
         // A prompt first page replaces what was cached. After a wait, the member may be reading it.
         const startsOver =
           !after && !answered && Date.now() - openedAt < SLOW_AFTER_MS;
+        if (startsOver) {
+          // A further page that was opened meanwhile would leave a hole above it.
+          pageClosers.splice(1).forEach(close => close());
+        }
         const gapAfter = storePage(
           documents,
           after,
-          startsOver ? NOTHING : listing(),
+          startsOver ? stillUseful(documents) : listing(),
+          !answered,
         );
         hold(documents.map(({ id }) => id));
         if (gapAfter) {

@@ -38,3 +38,13 @@ export function mergePage(listing: Listing, page: Page): Listing {
       (listing.complete && listing.entries.some(entry => !follows(end, entry))),
   };
 }
+
+/** True if all that is new lies at the top of the list, so that nothing new can lie past the page. */
+export function joinsUp(listing: Listing, { entries, after }: Page) {
+  const orders = new Map(listing.entries.map(({ id, order }) => [id, order]));
+  const known = entries.map(({ id, order }) => orders.get(id) === order);
+  return (
+    known.includes(true) &&
+    !known.includes(false, after ? 0 : known.indexOf(true))
+  );
+}

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
+import { addresseeOf } from '@porchlight/domain/ids';
 import { SECOND } from '@porchlight/domain/limits';
 import { commit } from '../../api/commit';
 import type { Firebase } from '../../api/firebase';
@@ -13,6 +14,7 @@ import {
 } from '../../media/upload';
 import { Problem } from '../../utils/errors';
 import { health } from '../health';
+import { selectStoredCommentCount } from '../marks';
 import type { MemberStore } from '../state';
 import { outbox, uploads, type OutboxItem } from './outbox';
 import { isBookkeeping } from './policy';
@@ -81,7 +83,12 @@ export function createDelivery({
     if (!item) {
       return true;
     }
-    change(id, { state: 'tried' });
+    change(id, {
+      state: 'tried',
+      countBefore:
+        item.countBefore ??
+        selectStoredCommentCount(store.getState(), addresseeOf(item.write.id)),
+    });
     await save();
     const outcome = await pTimeout(
       commit(

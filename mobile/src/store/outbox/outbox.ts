@@ -16,6 +16,8 @@ export type OutboxItem<Kind extends Write = Write> = {
   state: 'queued' | 'tried' | 'sent' | 'refused';
   /** Why it was refused, where the cause is known. */
   problem?: string;
+  /** For a comment or its deletion: the post's count when it was first tried. */
+  countBefore?: number;
 };
 
 export const outbox = createSlice({

@@ -32,11 +32,13 @@ const wantedStates: Write['act'][] = [
   'readNotifications',
 ];
 
-/** Of several taps on one heart, only the last needs sending. */
+/** Of several taps on one heart, only the last needs sending. Nor does anything about a deleted post. */
 export const supersedes = (next: Write, earlier: Write) =>
-  next.act === earlier.act &&
-  next.id === earlier.id &&
-  wantedStates.includes(next.act);
+  next.act === 'delete' && next.targetType === 'post'
+    ? laneOf(earlier) === next.id
+    : next.act === earlier.act &&
+      next.id === earlier.id &&
+      wantedStates.includes(next.act);
 
 /** The member did not ask for these, so they are not told about them either. */
 export const isBookkeeping = ({ act }: Write) =>

@@ -27,7 +27,7 @@ export function openShelf(
 ) {
   const keyPrefix = `porchlight:${memberId}:`;
   const keys = { precious: new Set<string>(), replaceable: new Set<string>() };
-  const unsaved = new Set<string>();
+  const unsaved = new Map<string, string>();
   const damaged: string[] = [];
   let closed = false;
 
@@ -46,25 +46,26 @@ export function openShelf(
     }
   }
 
+  async function saveOrKeep(key: string, value: string) {
+    const failuresBefore = unsaved.size;
+    try {
+      await (closed || save(key, value));
+      unsaved.delete(key);
+    } catch (error) {
+      logFailure(`saving ${key}`)(error);
+      unsaved.set(key, value);
+    }
+    if (unsaved.size !== failuresBefore) {
+      onUnsavedChange([...unsaved.keys()]);
+    }
+  }
+
   // One at a time, or a second try could overwrite a newer value.
   const inTurn = pLimit(1);
   const storage: KeyValueStorage = {
     getItem: key => device.getItem(key),
     removeItem: key => device.removeItem(key),
-    setItem: (key, value) =>
-      inTurn(async () => {
-        const failuresBefore = unsaved.size;
-        try {
-          await (closed || save(key, value));
-          unsaved.delete(key);
-        } catch (error) {
-          logFailure(`saving ${key}`)(error);
-          unsaved.add(key);
-        }
-        if (unsaved.size !== failuresBefore) {
-          onUnsavedChange([...unsaved]);
-        }
-      }),
+    setItem: (key, value) => inTurn(() => saveOrKeep(key, value)),
   };
 
   // Read here and not by redux-persist, which answers a failed read by saving an empty state.
@@ -115,6 +116,13 @@ export function openShelf(
     replaceable: restorer('replaceable'),
     /** Precious rows that were unreadable, and have been set aside. */
     damaged,
+    /** redux-persist writes a row only when it changes, so it never makes a failure good. */
+    saveAgain: () =>
+      inTurn(async () => {
+        for (const [key, value] of [...unsaved]) {
+          await saveOrKeep(key, value);
+        }
+      }),
     close: (clearing: (keyof typeof keys)[]) =>
       inTurn(() => {
         closed = true;

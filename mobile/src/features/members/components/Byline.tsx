@@ -7,6 +7,7 @@ import { useOpenProfile } from '../../../utils/routes';
 import { timeSince } from '../../../utils/wording';
 import { useName } from '../lib/useName';
 import { MemberAvatar } from './MemberAvatar';
+import { useForeground } from '../../../utils/useForeground';
 
 type BylineProps = {
   memberId: string;
@@ -20,6 +21,8 @@ export function Byline({ memberId, at, edited, small }: BylineProps) {
   const handle = useMember(memberId)?.handle;
   const name = useName(memberId);
   const openProfile = useOpenProfile();
+  // Renders again on a return to the app, when "now" may be hours ago.
+  useForeground();
   const facts = [at && timeSince(at), edited && 'edited'].filter(Boolean);
 
   return (

@@ -5,14 +5,11 @@ import { Sheet } from '../../../components/Sheet';
 import { Typography } from '../../../components/Typography';
 import { useStored } from '../../../store/hooks';
 import { arrange } from '../../../theme/arrange';
-import { describeWrite, selectUnsent } from '../lib/unsent';
+import { describeWrite, selectFailed } from '../lib/unsent';
 import { Delivery } from './Delivery';
 
 export function RefusedSheet({ onClose }: { onClose(): void }) {
-  const items = useStored(
-    state => selectUnsent(state).filter(item => item.state === 'refused'),
-    shallowEqual,
-  );
+  const items = useStored(selectFailed, shallowEqual);
 
   return (
     <Sheet title="Not sent" onClose={onClose}>

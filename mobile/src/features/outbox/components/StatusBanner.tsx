@@ -9,6 +9,7 @@ import { useStored } from '../../../store/hooks';
 import { space } from '../../../theme/tokens';
 import { counted } from '../../../utils/wording';
 import { RefusedSheet } from './RefusedSheet';
+import { selectFailed } from '../lib/unsent';
 
 export function StatusBanner() {
   const { present } = useOverlays();
@@ -19,9 +20,7 @@ export function StatusBanner() {
       state.outbox.items.some(item => item.state !== 'sent'),
   );
   const unsaved = useStored(state => state.health.unsaved.length > 0);
-  const refused = useStored(
-    state => state.outbox.items.filter(item => item.state === 'refused').length,
-  );
+  const refused = useStored(state => selectFailed(state).length);
 
   return offline || overBudget || unsaved || refused > 0 ? (
     <View style={styles.banner}>

@@ -7,6 +7,11 @@ export const selectUnsent = (state: State) =>
     item => item.state !== 'sent' && !isBookkeeping(item.write),
   );
 
+export const selectFailed = (state: State) =>
+  selectUnsent(state).filter(
+    item => item.state === 'refused' || state.uploads[item.id] === 'failed',
+  );
+
 /** What to call a write, and the words that the member typed for it. */
 export function describeWrite(write: Write): { noun: string; words: string } {
   const described = (noun: string, ...typed: string[]) => ({

@@ -167,7 +167,7 @@ export function attendRoom(
     /** Silent at once. If the server cannot be told, its sweep frees the seat. */
     leave() {
       finish(null);
-      entering
+      return entering
         .then(() => call('leaveRoom', { roomId, seat }))
         .catch(logFailure('leaving a room'));
     },

@@ -14,8 +14,10 @@ export function createRoomDoor(
 ) {
   let attendance: Attendance | undefined;
 
+  let leaving: Promise<void> | undefined;
+
   function leave() {
-    attendance?.leave();
+    leaving = attendance?.leave();
     attendance = undefined;
     runtime.store.dispatch(visit.actions.closed());
   }
@@ -23,6 +25,8 @@ export function createRoomDoor(
   return {
     leave,
     inside: () => attendance,
+    /** Settles once the server has been told of the last leaving. */
+    left: async () => leaving,
     enter(roomId: string) {
       leave();
       runtime.store.dispatch(visit.actions.began(roomId));

@@ -9,7 +9,7 @@ import { Field } from '../../../components/Field';
 import { Sheet } from '../../../components/Sheet';
 import { Submit } from '../../../components/Submit';
 import { Typography } from '../../../components/Typography';
-import { useCheckedForm } from '../../../components/useCheckedForm';
+import { useDraftForm } from '../../../store/useDraftForm';
 import { capitalised } from '../../../utils/wording';
 
 const reasons = reportReasons.map(value => ({
@@ -19,12 +19,18 @@ const reasons = reportReasons.map(value => ({
 
 type ReportSheetProps = {
   title: string;
+  caseId: string;
   onSubmit(complaint: Complaint): unknown;
   onClose(): void;
 };
 
-export function ReportSheet({ title, onSubmit, onClose }: ReportSheetProps) {
-  const form = useCheckedForm({
+export function ReportSheet({
+  title,
+  caseId,
+  onSubmit,
+  onClose,
+}: ReportSheetProps) {
+  const form = useDraftForm(`report/${caseId}`, {
     schema: complaintSchema,
     initial: { note: '' },
     onSubmit,

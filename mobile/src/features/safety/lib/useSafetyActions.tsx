@@ -40,7 +40,12 @@ export function useSafetyActions() {
       store.getState().habits.reportedCaseIds.includes(caseId)
         ? tell('You’ve already reported this.')
         : present(close => (
-            <ReportSheet title={label} onSubmit={send} onClose={close} />
+            <ReportSheet
+              title={label}
+              caseId={caseId}
+              onSubmit={send}
+              onClose={close}
+            />
           ));
 
     return authorId === me

@@ -12,7 +12,7 @@ export function LiveRow<Row>({ id, table, Card }: Drawn<Row> & { id: string }) {
 }
 
 type RowListProps<Row> = Drawn<Row> &
-  Pick<PagedListProps<string>, 'empty' | 'ListHeaderComponent'> & {
+  Pick<PagedListProps<string>, 'empty' | 'header'> & {
     source: ListSource;
   };
 
