@@ -7,7 +7,12 @@ import { webConfig } from '../webConfig';
 import { portsShiftedBy } from './demoProject';
 import { dataFolder, repository, startEmulators } from './startEmulators';
 
-const portShifts = { backend: 10000, e2e: 11000, bench: 12000 };
+const portShifts = {
+  backend: 10000,
+  e2e: 11000,
+  bench: 12000,
+  screenshots: 13000,
+};
 
 /** Fresh emulators for one suite, on ports and data of its own, with every query recorded. */
 export async function startTestRun(
