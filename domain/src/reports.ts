@@ -45,7 +45,6 @@ export const reportReasons = [
   'violence',
   'other',
 ] as const;
-export type ReportReason = (typeof reportReasons)[number];
 
 export const complaintSchema = z.object({
   reason: z.enum(reportReasons, { message: 'Choose a reason.' }),

@@ -5,7 +5,7 @@ import { LOOPBACK, portsShiftedBy } from '../../dev/emulators/demoProject';
 import { recordTraffic } from '../../dev/probe/traffic';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 
-export const ports = portsShiftedBy(Number(process.env.VITE_PORT_SHIFT));
+const ports = portsShiftedBy(Number(process.env.VITE_PORT_SHIFT));
 export const origin = `http://${LOOPBACK}:${ports.web}`;
 
 const isFirebase = url =>

@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from 'react';
 import { createRequiredContext } from '../utils/requiredContext';
 
 export type AudioUse = 'room' | 'recorder' | 'player' | 'video';
@@ -66,8 +65,3 @@ export type AudioSession = ReturnType<typeof createAudioSession>;
 
 export const [AudioSessionContext, useAudioSession] =
   createRequiredContext<AudioSession>('AudioSession');
-
-export function useAudioUse() {
-  const { subscribe, current } = useAudioSession();
-  return useSyncExternalStore(subscribe, current);
-}

@@ -3,7 +3,7 @@ import { colors, radii, sizes, space } from '../theme/tokens';
 import { Typography } from './Typography';
 
 /** Badges stop counting here, so that a badge costs few reads. */
-export const BADGE_CEILING = 9;
+const BADGE_CEILING = 9;
 
 export const badgeText = (count: number) =>
   count > BADGE_CEILING ? `${BADGE_CEILING}+` : String(count);

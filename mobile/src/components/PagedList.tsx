@@ -44,7 +44,7 @@ export type PagedListProps<Item> = Omit<
 const ROWS_THAT_SCROLL = 10;
 
 /** Whole pages can be hidden from a viewer, and a short list never scrolls to ask for more. */
-export function useFilledScreen(rows: number, paging: Paging) {
+function useFilledScreen(rows: number, paging: Paging) {
   const { status, hasMore, loadMore } = paging;
   useEffect(() => {
     if (status === 'ready' && hasMore && rows < ROWS_THAT_SCROLL) {

@@ -45,6 +45,9 @@ export function ConfirmEmailScreen() {
     auth.sendVerification().then(() => tell('We’ve sent a new link.')),
   );
 
+  const changeEmail = () =>
+    present(close => <CorrectEmailSheet email={email} onClose={close} />);
+
   return (
     <JoiningStep
       number={1}
@@ -64,9 +67,7 @@ export function ConfirmEmailScreen() {
       <PillButton
         look="bare"
         label="Wrong address? Change it"
-        onPress={() =>
-          present(close => <CorrectEmailSheet email={email} onClose={close} />)
-        }
+        onPress={changeEmail}
       />
     </JoiningStep>
   );

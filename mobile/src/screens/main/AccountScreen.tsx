@@ -31,6 +31,9 @@ export function AccountScreen({ navigation }: ScreenProps<'Settings'>) {
   const leaveAndSignOut = async () =>
     (await leave()) && door.left().then(signOut);
 
+  const askToDelete = () =>
+    present(close => <DeleteAccountSheet onClose={close} />);
+
   return (
     <Page title="Settings">
       <ScrollBody>
@@ -80,9 +83,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Settings'>) {
             danger
             icon={Trash}
             title="Delete my account"
-            onPress={() =>
-              present(close => <DeleteAccountSheet onClose={close} />)
-            }
+            onPress={askToDelete}
           />
         </View>
       </ScrollBody>

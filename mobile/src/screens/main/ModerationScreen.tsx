@@ -48,6 +48,8 @@ export function ModerationScreen() {
     choice('Log'),
   ];
 
+  const makeCodes = () => present(close => <CodeBatchSheet onClose={close} />);
+
   return (
     <Page
       title="Moderation"
@@ -55,7 +57,7 @@ export function ModerationScreen() {
         <RoundButton
           label="Make invite codes"
           icon={TicketPlus}
-          onPress={() => present(close => <CodeBatchSheet onClose={close} />)}
+          onPress={makeCodes}
         />
       }
     >

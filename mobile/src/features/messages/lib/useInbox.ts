@@ -14,7 +14,7 @@ export const selectOutgoing = (state: State) =>
     messages.select(state, write.id),
   );
 
-export const selectReadUpTo = (state: State, peerId: string) =>
+const selectReadUpTo = (state: State, peerId: string) =>
   selectWanted(state, 'readMessages', peerId)?.write.upTo ?? 0;
 
 /** The last word in a conversation, whether the server has it yet or not. */

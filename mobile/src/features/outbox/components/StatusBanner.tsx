@@ -22,6 +22,8 @@ export function StatusBanner() {
   const unsaved = useStored(state => state.health.unsaved.length > 0);
   const refused = useStored(state => selectFailed(state).length);
 
+  const review = () => present(close => <RefusedSheet onClose={close} />);
+
   return offline || overBudget || unsaved || refused > 0 ? (
     <View style={styles.banner}>
       {offline && (
@@ -42,9 +44,7 @@ export function StatusBanner() {
         <Notice text="Couldn’t save to this phone. Free up some space, and keep the app open until all is sent." />
       )}
       {refused > 0 && (
-        <Tappable
-          onPress={() => present(close => <RefusedSheet onClose={close} />)}
-        >
+        <Tappable onPress={review}>
           <Notice
             text={`${counted(refused, 'item')} couldn’t be sent. Tap to review.`}
           />

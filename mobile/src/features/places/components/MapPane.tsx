@@ -61,6 +61,16 @@ export function MapPane({
         }),
   );
 
+  const listPlaces = (places: Place[]) =>
+    present(close => (
+      <PlaceChooser
+        title="Places here"
+        places={places}
+        onChoose={shown.onPlace}
+        onClose={close}
+      />
+    ));
+
   return (
     <View style={arrange.fill}>
       <PlacesMap
@@ -76,16 +86,7 @@ export function MapPane({
             showMember();
           }
         }}
-        onPlaces={places =>
-          present(close => (
-            <PlaceChooser
-              title="Places here"
-              places={places}
-              onChoose={shown.onPlace}
-              onClose={close}
-            />
-          ))
-        }
+        onPlaces={listPlaces}
       />
       <RoundButton
         label="Show my position"

@@ -27,6 +27,11 @@ export function PostActions({ postId }: { postId: string }) {
     });
   }
 
+  const choosePeer = () =>
+    present(close => (
+      <PeoplePicker title="Share with" onPick={sendTo} onClose={close} />
+    ));
+
   return (
     <View style={arrange.wrap}>
       <LikeButton postId={postId} />
@@ -41,11 +46,7 @@ export function PostActions({ postId }: { postId: string }) {
       <RoundButton
         label="Share in a message"
         icon={Send}
-        onPress={() =>
-          present(close => (
-            <PeoplePicker title="Share with" onPick={sendTo} onClose={close} />
-          ))
-        }
+        onPress={choosePeer}
       />
     </View>
   );

@@ -54,14 +54,16 @@ export function StoryAudience({ storyId }: { storyId: string }) {
   const viewerIds = (useRow(audienceTable, storyId)?.viewerIds ?? []).filter(
     id => !hidden.includes(id),
   );
+
+  const showViewers = () =>
+    present(close => <ViewersSheet viewerIds={viewerIds} onClose={close} />);
+
   return (
     <PillButton
       look="quiet"
       icon={Eye}
       label={counted(viewerIds.length, 'view')}
-      onPress={() =>
-        present(close => <ViewersSheet viewerIds={viewerIds} onClose={close} />)
-      }
+      onPress={showViewers}
     />
   );
 }
