@@ -7,7 +7,8 @@ import {
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { Image, NativeModules } from 'react-native';
+import { Image, NativeModules, Platform } from 'react-native';
+import { request as requestPermission } from 'react-native-permissions';
 import sharp from 'sharp';
 import { limits } from '@porchlight/domain/limits';
 import { urlsOf } from '@porchlight/domain/media';
@@ -32,6 +33,9 @@ import { Problem } from '../../../utils/errors';
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => mockCompressor },
 }));
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
 const mockCompressor = { ...phoneCompressor };
 const launch = jest.fn();
 NativeModules.ImagePicker = {
@@ -228,10 +232,32 @@ describe('the picker', () => {
     },
   );
 
-  test('settles a call that a second one replaced', async () => {
-    launch.mockImplementation();
-    const first = open();
+  test('explains a camera that iOS has refused, and does not open it', async () => {
+    launch.mockClear();
+    requestPermission.mockResolvedValueOnce('blocked');
+    await expect(open()).rejects.toStrictEqual(
+      new Problem('Allow the camera for Porchlight in Settings first.'),
+    );
+    expect(requestPermission).toHaveBeenLastCalledWith('ios.permission.CAMERA');
+    expect(launch).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['library', 'ios'],
+    ['camera', 'android'],
+  ])('asks nothing for the %s on %s', async (source, os) => {
+    const platform = jest.replaceProperty(Platform, 'OS', os);
+    requestPermission.mockClear();
     answerWith({ didCancel: true });
+    await device.picker({ source, accept: 'photo', limit: 1 });
+    platform.restore();
+    expect(requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('settles a call that a second one replaced', async () => {
+    answerWith({ didCancel: true });
+    launch.mockImplementationOnce(() => {});
+    const first = open();
     await open();
     expect(await first).toEqual([]);
   });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -5,14 +6,25 @@ import {
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
+import {
+  PERMISSIONS,
+  request as requestPermission,
+} from 'react-native-permissions';
 import { limits } from '@porchlight/domain/limits';
 import { Problem } from '../../../utils/errors';
 import type { MediaPicker, PickerRequest } from '../../media';
 
+const ALLOW_CAMERA = 'Allow the camera for Porchlight in Settings first.';
+
 const problems: Partial<Record<ErrorCode, string>> = {
   camera_unavailable: 'The camera isn’t available on this device.',
-  permission: 'Allow the camera and photos for Porchlight in Settings first.',
+  permission: ALLOW_CAMERA,
 };
+
+/** On iOS the library would open a black viewfinder. Android's camera app needs no permission of ours. */
+const isCameraRefused = async () =>
+  Platform.OS === 'ios' &&
+  (await requestPermission(PERMISSIONS.IOS.CAMERA)) !== 'granted';
 
 let cancelEarlier: (() => void) | undefined;
 
@@ -29,13 +41,20 @@ function launch({ source, accept, limit }: PickerRequest) {
     cancelEarlier = () => resolve({ didCancel: true });
     const answer =
       source === 'camera'
-        ? launchCamera({ ...options, durationLimit: limits.videoSec })
+        ? launchCamera({
+            ...options,
+            durationLimit: limits.videoSec,
+            presentationStyle: 'fullScreen',
+          })
         : launchImageLibrary({ ...options, selectionLimit: limit });
     answer.then(resolve, reject);
   });
 }
 
 export const nativePicker: MediaPicker = async request => {
+  if (request.source === 'camera' && (await isCameraRefused())) {
+    throw new Problem(ALLOW_CAMERA);
+  }
   const { assets = [], errorCode, errorMessage } = await launch(request);
   if (errorCode) {
     const problem = problems[errorCode];
