@@ -8,6 +8,10 @@ const spies = (...names) =>
   Object.fromEntries(names.map(name => [name, jest.fn(async () => {})]));
 const audioTrack = { kind: 'audio', enabled: true, readyState: 'live' };
 
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+
 function webrtcModule(emit) {
   const rtpParameters = {
     codecs: [],
@@ -77,6 +81,22 @@ function joinOnPhone(os, permission = 'granted') {
   jest
     .spyOn(ReactNative.PermissionsAndroid, 'request')
     .mockResolvedValue(permission);
+  const { requestNotifications } = require('react-native-permissions');
+  const prompt = { shown: requestNotifications };
+  requestNotifications.mockReturnValue(
+    new Promise(resolve => {
+      prompt.answer = status => resolve({ status, settings: {} });
+    }),
+  );
+  const tasks = jest.spyOn(ReactNative.AppRegistry, 'registerHeadlessTask');
+  function startTask() {
+    const [, provide] = tasks.mock.calls.find(([key]) =>
+      /foreground/.test(key),
+    );
+    const onEnd = jest.fn();
+    provide()({ notification: { id: 'room' } }).then(onEnd);
+    return onEnd;
+  }
 
   const callbacks = spies('send', 'onTalking', 'onUnreachable');
   // Frozen, as anything from the store is.
@@ -92,7 +112,17 @@ function joinOnPhone(os, permission = 'granted') {
     notifee.displayNotification.mock.calls.map(
       ([{ android }]) => android.foregroundServiceTypes,
     );
-  return { ...callbacks, mesh, emit, webrtc, inCall, notifee, serviceTypes };
+  return {
+    ...callbacks,
+    mesh,
+    emit,
+    webrtc,
+    inCall,
+    notifee,
+    serviceTypes,
+    prompt,
+    startTask,
+  };
 }
 
 beforeEach(() => {
@@ -138,10 +168,66 @@ test('a microphone granted after leaving does not restart the service', async ()
   expect(webrtc.mediaStreamTrackRelease).toHaveBeenCalledWith('mine');
 });
 
-test('iOS shows no notification', async () => {
-  const { mesh, serviceTypes } = joinOnPhone('ios');
+test('the screen may sleep once Android has started the call', () => {
+  const { mesh, emit, inCall } = joinOnPhone('android');
+  const route = { selectedAudioDevice: 'SPEAKER_PHONE' };
+  inCall.setKeepScreenOn.mockClear();
+  emit('onAudioDeviceChanged', route);
+  mesh.close();
+  emit('onAudioDeviceChanged', route);
+  expect(inCall.setKeepScreenOn.mock.calls).toEqual([[false]]);
+});
+
+test.each([
+  ['granted', [[PLAYBACK, MICROPHONE]]],
+  ['denied', []],
+  ['blocked', []],
+])(
+  'the service runs while it asks to notify, and is then %s',
+  async (status, postedAgain) => {
+    const { mesh, prompt, notifee, serviceTypes } = joinOnPhone('android');
+    await mesh.openMicrophone();
+    await settle();
+    expect(serviceTypes()).toHaveLength(2);
+
+    prompt.answer(status);
+    await settle();
+    expect(serviceTypes().slice(2)).toEqual(postedAgain);
+    expect(prompt.shown).toHaveBeenCalledTimes(1);
+    expect(notifee.stopForegroundService).not.toHaveBeenCalled();
+  },
+);
+
+test('leaving waits for no answer, and a late grant starts nothing', async () => {
+  const { mesh, prompt, notifee, serviceTypes } = joinOnPhone('android');
+  await settle();
+  mesh.close();
+  await settle();
+  expect(notifee.stopForegroundService).toHaveBeenCalled();
+
+  prompt.answer('granted');
+  await settle();
+  expect(serviceTypes()).toEqual([[PLAYBACK]]);
+});
+
+test('every background task ends with the room, however late it starts', async () => {
+  const { mesh, startTask } = joinOnPhone('android');
+  const running = [startTask(), startTask()];
+  await settle();
+  running.forEach(onEnd => expect(onEnd).not.toHaveBeenCalled());
+
+  mesh.close();
+  await settle();
+  const late = startTask();
+  await settle();
+  [...running, late].forEach(onEnd => expect(onEnd).toHaveBeenCalled());
+});
+
+test('iOS shows no notification, and does not ask to', async () => {
+  const { mesh, prompt, serviceTypes } = joinOnPhone('ios');
   await mesh.openMicrophone();
   await settle();
+  expect(prompt.shown).not.toHaveBeenCalled();
   expect(serviceTypes()).toEqual([]);
 });
 

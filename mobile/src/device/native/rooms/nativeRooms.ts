@@ -1,13 +1,21 @@
+import { DeviceEventEmitter } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 import type { Call, RoomDevice } from '../../roomAudio';
 import { runRoomService, stopRoomService } from './roomService';
 
+const letScreenSleep = () => InCallManager.setKeepScreenOn(false);
+
 function beginCall(): Call {
   let ended = false;
-  // A "video" call uses the loudspeaker unless headphones are in. It also holds the screen on.
+  // Starting holds the screen on: at once on iOS, and on Android just before the first route is reported.
+  const routes = DeviceEventEmitter.addListener(
+    'onAudioDeviceChanged',
+    letScreenSleep,
+  );
+  // A "video" call uses the loudspeaker unless headphones are in.
   InCallManager.start({ media: 'video' });
-  InCallManager.setKeepScreenOn(false);
+  letScreenSleep();
   runRoomService('listening');
 
   return {
@@ -35,6 +43,7 @@ function beginCall(): Call {
 
     end() {
       ended = true;
+      routes.remove();
       InCallManager.stop();
       stopRoomService();
     },

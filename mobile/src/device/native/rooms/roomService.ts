@@ -4,6 +4,7 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
 } from 'react-native-notify-kit';
+import { requestNotifications } from 'react-native-permissions';
 import { logFailure } from '../../../utils/errors';
 
 const {
@@ -17,14 +18,19 @@ const serviceTypes = {
   speaking: [PLAYBACK, MICROPHONE],
 };
 
-// Timers run behind a locked screen for as long as this task is pending.
-let finishTask: (() => void) | undefined;
-notifee.registerForegroundService(
-  () =>
-    new Promise(resolve => {
-      finishTask = resolve;
-    }),
-);
+type Use = keyof typeof serviceTypes;
+
+let currentUse: Use | null = null;
+let askedToNotify = false;
+
+// Timers run behind a locked screen for as long as a task is pending.
+// The first starts half a second late, when the member may have left.
+const taskEnds: (() => void)[] = [];
+notifee.registerForegroundService(async () => {
+  if (currentUse) {
+    await new Promise<void>(end => taskEnds.push(end));
+  }
+});
 // A tap only opens the app, but the library warns unless it has a handler.
 notifee.onBackgroundEvent(async () => {});
 
@@ -37,29 +43,49 @@ function changeService(change: () => Promise<void>) {
   }
 }
 
-export const runRoomService = (use: keyof typeof serviceTypes) =>
-  changeService(async () => {
-    const channelId = await notifee.createChannel({
-      id: 'rooms',
-      name: 'Live rooms',
-      importance: AndroidImportance.LOW,
-    });
-    await notifee.displayNotification({
-      id: 'room',
-      title: 'You are in a live room',
-      body: 'Tap to go back to Porchlight.',
-      android: {
-        channelId,
-        smallIcon: 'ic_notification',
-        asForegroundService: true,
-        foregroundServiceTypes: serviceTypes[use],
-        pressAction: { id: 'default' },
-      },
-    });
+async function showService(use: Use) {
+  const channelId = await notifee.createChannel({
+    id: 'rooms',
+    name: 'Live rooms',
+    importance: AndroidImportance.LOW,
   });
+  await notifee.displayNotification({
+    id: 'room',
+    title: 'You are in a live room',
+    body: 'Tap to go back to Porchlight.',
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      asForegroundService: true,
+      foregroundServiceTypes: serviceTypes[use],
+      pressAction: { id: 'default' },
+    },
+  });
+}
 
-export const stopRoomService = () =>
+/** The service runs either way, but Android 13 drops a notification posted before the grant. */
+async function askToNotify() {
+  askedToNotify = true;
+  const { status } = await requestNotifications();
+  if (status === 'granted' && currentUse) {
+    runRoomService(currentUse);
+  }
+}
+
+export function runRoomService(use: Use) {
+  currentUse = use;
+  changeService(async () => {
+    await showService(use);
+    if (currentUse && !askedToNotify) {
+      askToNotify().catch(logFailure("asking to show the room's notification"));
+    }
+  });
+}
+
+export function stopRoomService() {
+  currentUse = null;
   changeService(() => {
-    finishTask?.();
+    taskEnds.splice(0).forEach(end => end());
     return notifee.stopForegroundService();
   });
+}
