@@ -55,10 +55,6 @@ export default defineConfig(({ mode }) => {
         transform: { define },
       },
     },
-    build: {
-      rolldownOptions: {
-        input: ['index.html', 'app.html'].map(page => path.join(root, page)),
-      },
-    },
+    build: { rolldownOptions: { input: path.join(root, 'app.html') } },
   };
 });

@@ -140,7 +140,6 @@ test('posts, stories and messages are accessible with long names and large count
     sharedPostId: photoPost,
   });
   const phone = await phoneOf(reader, SMALLEST);
-  phone.expectErrors(/status of 404/);
 
   await tour(phone, [
     [() => phone.tap('Play'), 'feed'],

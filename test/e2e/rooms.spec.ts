@@ -27,17 +27,17 @@ const energyOverTwoSeconds = ({ page }) =>
     const links = window.links.filter(
       link => link.connectionState === 'connected',
     );
-    const total = async () =>
-      (await Promise.all(links.map(link => link.getStats())))
+    const totals = [];
+    for (const wait of [0, 2000]) {
+      await new Promise(resolve => setTimeout(resolve, wait));
+      const received = (await Promise.all(links.map(link => link.getStats())))
         .flatMap(stats => [...stats.values()])
-        .reduce(
-          (sum, stat) =>
-            sum + ((stat.type === 'inbound-rtp' && stat.totalAudioEnergy) || 0),
-          0,
-        );
-    const before = await total();
-    await new Promise(resolve => setTimeout(resolve, 2000));
-    return (await total()) - before;
+        .filter(({ type }) => type === 'inbound-rtp');
+      totals.push(
+        received.reduce((sum, stat) => sum + (stat.totalAudioEnergy ?? 0), 0),
+      );
+    }
+    return totals[1] - totals[0];
   });
 
 const energyAt = phone =>

@@ -39,7 +39,9 @@ export async function openPhone(browser, options = {}) {
   const expected = [];
   page.on(
     'console',
-    message => message.type() === 'error' && errors.push(message.text()),
+    message =>
+      message.type() === 'error' &&
+      errors.push(`${message.text()} ${message.location().url}`),
   );
   page.on('pageerror', error => errors.push(error.stack));
   page.on(

@@ -8,9 +8,9 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, sizes, space } from '../theme/tokens';
+import { sizes, space } from '../theme/tokens';
 import { CharacterCounter } from './CharacterCounter';
-import { FieldFrame, fieldStyles } from './FieldFrame';
+import { FieldFrame, fieldStyles, inputLook } from './FieldFrame';
 import { RoundButton } from './RoundButton';
 
 export type Controlled<Values extends FieldValues, Value> = {
@@ -68,9 +68,7 @@ export function Field<Values extends FieldValues>({
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           secureTextEntry={secret && !revealed}
-          keyboardAppearance="dark"
-          placeholderTextColor={colors.soft}
-          selectionColor={colors.lamp}
+          {...inputLook}
           style={[
             fieldStyles.box,
             fieldStyles.text,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { arrange } from '../theme/arrange';
 import { colors, radii, sizes, space, typeScale } from '../theme/tokens';
 import { Typography } from './Typography';
@@ -73,3 +73,11 @@ export const fieldStyles = StyleSheet.create({
   focused: { borderColor: colors.lamp },
   invalid: { borderColor: colors.danger },
 });
+
+export const inputLook = {
+  keyboardAppearance: 'dark',
+  maxFontSizeMultiplier: 2,
+  placeholderTextColor: colors.soft,
+  // Android would paint it opaque over the selected text, and has it from its theme anyway.
+  selectionColor: Platform.select({ ios: colors.lamp }),
+} as const;

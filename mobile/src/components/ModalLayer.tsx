@@ -14,7 +14,9 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+        {children}
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,29 +1,19 @@
 import { Fragment, useMemo, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { Keyboard, View } from 'react-native';
 import { randomId } from '@porchlight/domain/ids';
-import { radii } from '../theme/tokens';
 import { explain } from '../utils/errors';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ListRow } from './ListRow';
-import {
-  CoveredContext,
-  OverlaysContext,
-  type Overlays,
-  type ToastAction,
-} from './overlays';
+import { CoveredContext, OverlaysContext, type Overlays } from './overlays';
 import { Sheet } from './Sheet';
-import { useAnnouncement } from './useAnnouncement';
-
-type Toast = { key: string; text: string; action?: ToastAction };
+import { Toast } from './Toast';
 
 // iOS drops a picker or dialog that opens while a modal is still leaving.
 const MODAL_EXIT_MS = 100;
 
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [modal, setModal] = useState<ReactNode>(null);
-  const [toast, setToast] = useState<Toast | null>(null);
-  useAnnouncement(toast?.text);
+  const [toast, setToast] = useState<ReactNode>(null);
 
   const overlays = useMemo<Overlays>(() => {
     let isOpen = false;
@@ -36,7 +26,14 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       return new Promise<void>(resolve => setTimeout(resolve, MODAL_EXIT_MS));
     };
     const tell: Overlays['tell'] = (text, action) =>
-      setToast({ key: randomId(), text, action });
+      setToast(
+        <Toast
+          key={randomId()}
+          text={text}
+          action={action}
+          onDismiss={() => setToast(null)}
+        />,
+      );
     const tellFailure = (error: unknown) => tell(explain(error));
     const present: Overlays['present'] = render => {
       Keyboard.dismiss();
@@ -88,24 +85,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
     <OverlaysContext value={overlays}>
       <CoveredContext value={modal !== null}>{children}</CoveredContext>
       {modal}
-      {toast && (
-        <Snackbar
-          key={toast.key}
-          visible
-          duration={toast.action ? 7000 : 4000}
-          action={toast.action}
-          onDismiss={() => setToast(null)}
-          wrapperStyle={styles.aboveBars}
-          style={styles.toast}
-        >
-          {toast.text}
-        </Snackbar>
-      )}
+      {toast}
     </OverlaysContext>
   );
 }
-
-const styles = StyleSheet.create({
-  aboveBars: { bottom: 150 },
-  toast: { borderRadius: radii.media },
-});

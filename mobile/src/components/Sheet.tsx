@@ -2,7 +2,10 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardController,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { arrange } from '../theme/arrange';
 import { colors, radii, sizes, space } from '../theme/tokens';
@@ -24,7 +27,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         focusable={false}
         tabIndex={-1}
         // While typing, a tap outside means putting the keyboard away, not losing the text.
-        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+        onPress={() =>
+          KeyboardController.isVisible() ? Keyboard.dismiss() : onClose()
+        }
         style={styles.scrim}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>

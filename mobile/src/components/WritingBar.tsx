@@ -3,9 +3,9 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fitsLimit, tidyText } from '@porchlight/domain/text';
 import { arrange } from '../theme/arrange';
-import { colors, radii, sizes, space } from '../theme/tokens';
+import { radii, sizes, space } from '../theme/tokens';
 import { CharacterCounter } from './CharacterCounter';
-import { fieldStyles } from './FieldFrame';
+import { fieldStyles, inputLook } from './FieldFrame';
 import { Notice } from './Notice';
 import { RoundButton } from './RoundButton';
 import { Typography } from './Typography';
@@ -62,10 +62,7 @@ export function WritingBar({
             multiline
             aria-label={label}
             placeholder={label}
-            placeholderTextColor={colors.soft}
-            selectionColor={colors.lamp}
-            keyboardAppearance="dark"
-            maxFontSizeMultiplier={2}
+            {...inputLook}
             value={value}
             style={[
               fieldStyles.box,

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import Svg, {
   Circle,
   Defs,
@@ -21,8 +22,14 @@ const stars = [
 
 /** A house at night with its porch light on. */
 export function PorchScene() {
+  const { height } = useWindowDimensions();
   return (
-    <Svg aria-hidden width="100%" height={230} viewBox="0 0 320 230">
+    <Svg
+      aria-hidden
+      width="100%"
+      height={Math.min(230, height / 4)}
+      viewBox="0 0 320 230"
+    >
       <Defs>
         <RadialGradient id="glow">
           <Stop offset={0} stopColor={colors.lamp} stopOpacity={0.7} />

@@ -78,6 +78,7 @@ export function MeetupDetails({ postId, meetup, unsent }: MeetupDetailsProps) {
 
 const styles = StyleSheet.create({
   details: {
+    gap: space.xs,
     padding: space.md,
     paddingTop: space.xs,
     borderRadius: radii.media,

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../../components/Tappable';
 import { Typography } from '../../../components/Typography';
 import { useMember } from '../../../store/hooks';
@@ -35,10 +35,22 @@ export function Byline({ memberId, at, edited, small }: BylineProps) {
         <Typography variant="strong" numberOfLines={1}>
           {name}
         </Typography>
-        <Typography variant="caption" tone="soft" numberOfLines={2}>
-          {[handle && `@${handle}`, ...facts].filter(Boolean).join(' · ')}
-        </Typography>
+        <View style={styles.facts}>
+          <Typography
+            variant="caption"
+            tone="soft"
+            numberOfLines={1}
+            style={arrange.shrink}
+          >
+            {handle && `@${handle}`}
+          </Typography>
+          <Typography variant="caption" tone="soft">
+            {facts.map(fact => `\u00a0· ${fact}`)}
+          </Typography>
+        </View>
       </View>
     </Tappable>
   );
 }
+
+const styles = StyleSheet.create({ facts: { flexDirection: 'row' } });

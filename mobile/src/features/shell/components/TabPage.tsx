@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
   create: {
     position: 'absolute',
     right: space.lg,
-    boxShadow: `0 4px 24px ${colors.lampEdge}`,
+    boxShadow: `0 0 0 3px ${colors.ground}, 0 4px 24px ${colors.lampEdge}`,
   },
 });
