@@ -3,6 +3,7 @@ import { callableInputs } from '@porchlight/domain/callables';
 import { randomId } from '@porchlight/domain/ids';
 import { handleSchema } from '@porchlight/domain/members';
 import type { Case } from '@porchlight/domain/reports';
+import { beginErasing } from '../src/accounts/erase';
 import { issueCodes } from '../src/invites/codes';
 import { holderOf } from '../src/members/handles';
 import { decideCase } from '../src/moderation/decide';
@@ -17,6 +18,12 @@ export function makeCodes(wanted: number) {
   return db.runTransaction(async tx =>
     issueCodes(tx, count, { ownerId: null, batchId }),
   );
+}
+
+/** For someone who cannot do it in the app, such as a suspended member. */
+export async function erase(email: string) {
+  const { uid } = await auth.getUserByEmail(emailSchema.parse(email));
+  await beginErasing(uid);
 }
 
 export async function setRole(handleOrEmail: string, role: Role) {

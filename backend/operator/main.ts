@@ -56,6 +56,14 @@ program
     console.log('The case is closed.');
   });
 
+program
+  .command('erase <email>')
+  .description('delete an account for good, at its owner’s request')
+  .action(async (email: string) => {
+    await (await acts()).erase(email);
+    console.log('The account is being erased.');
+  });
+
 await program
   .parseAsync()
   .catch((error: Error) =>

@@ -28,10 +28,7 @@ match /profileChanges/{uid} {
 }
 
 match /follows/{id} {
-  allow get: if isMember()
-    && maySee(resource.data.followerId) && maySee(resource.data.followeeId);
-  allow list: if isMember()
-    && (maySee(resource.data.followerId) || maySee(resource.data.followeeId));
+  allow read: if isOwner(resource.data.followerId);
   allow create, update: if isPaidFor()
     && hasExactly('followerId followeeId createdAt')
     && incoming().followerId == me()

@@ -109,8 +109,6 @@ match /likes/{id} {
 
 match /rsvps/{id} {
   allow read: if isOwner(resource.data.userId);
-  allow list: if isMember() && resource.data.postId is string
-    && isShown(stored('posts', resource.data.postId));
   allow create, update: if isPaidFor() && marksShownPost(id)
     && stored('posts', incoming().postId).meetup.cancelled == false;
   allow delete: if isPaidFor() && ownerOf(id) == me();

@@ -14,6 +14,7 @@ export {
   suggestMembers,
 } from './members/directory';
 export { onFollow } from './members/follows';
+export { listMembers } from './members/memberLists';
 export { onMessage, onMessagesRead } from './messages/triggers';
 export { liftSuspension, moderate, undoRemoval } from './moderation/callables';
 export { onReport } from './moderation/cases';

@@ -4,7 +4,7 @@ import path from 'node:path';
 import indexFile from '../../backend/firestore.indexes.json';
 import {
   blockList,
-  followList,
+  ownFollows,
   inviteList,
 } from '../../mobile/src/api/members';
 import {
@@ -16,7 +16,7 @@ import {
   unreadNotifications,
 } from '../../mobile/src/api/notifications';
 import { pendingPlaces } from '../../mobile/src/api/places';
-import { goingList, postsBy } from '../../mobile/src/api/posts';
+import { postsBy } from '../../mobile/src/api/posts';
 import { checkIndexes } from './checkIndexes';
 import { missingIndex } from './indexes';
 
@@ -57,8 +57,7 @@ const groupQuery = (collectionId, filter) => ({
 
 const appQueries = [
   blockList('ana'),
-  followList('ana', 'ben', 'followers'),
-  followList('ana', 'ben', 'following'),
+  ownFollows('ana'),
   inviteList('ana'),
   conversation('ana', 'ben'),
   unreadConversations('ana'),
@@ -67,7 +66,6 @@ const appQueries = [
   pendingPlaces(),
   pendingPlaces('ana'),
   postsBy('ana', 'ben', true),
-  goingList('ben_p'),
 ].map(({ collection, where, orderBy, ascending }) =>
   query(
     collection.split('/').at(-1),
@@ -81,6 +79,8 @@ const appQueries = [
 const functionQueries = [
   query('directory', ['terms has'], 'name'),
   query('messages', ['status', 'senderId', 'readAt null', 'sentAt <']),
+  query('follows', ['followeeId'], 'createdAt', 'DESCENDING'),
+  query('rsvps', ['postId'], 'createdAt', 'DESCENDING'),
   query('posts', ['authorId'], 'createdAt', 'DESCENDING'),
   query('stories', ['authorId'], 'createdAt', 'DESCENDING'),
   query('reports', ['targetType', 'targetId', 'state'], 'createdAt'),

@@ -11,6 +11,11 @@ import { roomActionSchema, roomTitleSchema, type IceSettings } from './rooms';
 import { line } from './text';
 
 const nothing = z.object({});
+const listCursor = z.object({
+  seconds: z.number().int().min(0).max(1e10),
+  nanoseconds: z.number().int().min(0).lt(1e9),
+  id: idSchema,
+});
 const reason = moderatorReasonSchema.optional();
 
 /** The input of each callable function. All are safe to repeat. */
@@ -31,6 +36,11 @@ export const callableInputs = {
 
   searchMembers: z.object({ query: line(limits.searchQuery) }),
   suggestMembers: nothing,
+  listMembers: z.object({
+    list: z.enum(['followers', 'following', 'going']),
+    id: idSchema,
+    after: listCursor.optional(),
+  }),
   findHandle: z.object({ handle: handleSchema }),
 
   startRoom: z.object({ roomId: idSchema, title: roomTitleSchema }),
@@ -63,6 +73,7 @@ type Results = {
   serverTime: { now: number };
   searchMembers: { memberIds: string[] };
   suggestMembers: { memberIds: string[]; inviterId: string | null };
+  listMembers: { memberIds: string[]; next: z.infer<typeof listCursor> | null };
   findHandle: { memberId: string | null };
   joinRoom: { ice: IceSettings };
   makeInviteCodes: { codes: string[] };

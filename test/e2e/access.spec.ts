@@ -185,7 +185,7 @@ test('posts, stories and messages are accessible with long names and large count
     [() => phone.tab('Messages').click(), 'messages'],
     [/Have you seen this/, 'conversation'],
     [() => phone.launch('?screenReader')],
-    [() => phone.tab('Grid').click(), 'grid'],
+    [() => phone.openGrid(), 'grid'],
     [/^Story by/, 'story'],
     ['Close stories'],
     ['New story', 'new-story'],

@@ -29,7 +29,7 @@ test('acceptance 6: a story leaves the row after 24 hours by the server’s cloc
     prepare: page => page.clock.install({ time: Date.now() - 3 * HOUR }),
   });
   await expect.poll(phone.stored).toMatch(/clockOffset\W+\d{8}/);
-  await phone.tab('Grid').click();
+  await phone.openGrid();
 
   await expect
     .poll(() => rings(phone))
@@ -47,15 +47,18 @@ test('a story is shared, watched once, answered and deleted', async ({
   const [ada, ben] = await members('Ada', 'Ben');
   await ben.follow(ada.id);
   const [adas, bens] = await Promise.all([phoneOf(ada), phoneOf(ben)]);
-  await adas.tab('Grid').click();
+  await adas.openGrid();
   await adas.tap('Your story: add one');
   await adas.pickFiles('Choose a photo or video', 'sideways-with-gps.jpg');
   await adas.tap('Share story');
 
-  await bens.tab('Grid').click();
+  await bens.openGrid();
   await bens.tap('Story by Ada, new');
   await bens.fill({ 'Reply by message': 'Lovely' });
   await expect(bens.button(/views?$/)).toBeHidden();
+  await expect(
+    bens.page.getByRole('img', { name: 'Photo', exact: true }).locator('img'),
+  ).not.toHaveJSProperty('naturalWidth', 0);
   await bens.tap('Send');
   await bens.tap('Close stories');
   await bens.tap('Story by Ada, seen');
@@ -84,7 +87,7 @@ test('the viewer takes taps, a hold and a swipe, and waits for a screen reader',
   const phone = await phoneOf(reader);
   const { mouse } = phone.page;
   const outlastAStory = () => phone.page.waitForTimeout(7000);
-  await phone.tab('Grid').click();
+  await phone.openGrid();
   await expect.poll(() => rings(phone)).toHaveLength(2);
 
   await phone.tap('Story by Ada, new');
@@ -102,7 +105,7 @@ test('the viewer takes taps, a hold and a swipe, and waits for a screen reader',
     .toEqual(['Story by Ben, new', 'Story by Ada, seen']);
 
   await phone.launch('?screenReader');
-  await phone.tab('Grid').click();
+  await phone.openGrid();
   await phone.tap('Story by Ben, new');
   await outlastAStory();
   await expect(slide(phone, 'Story 1 of 1')).toBeVisible();

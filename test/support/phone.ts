@@ -106,6 +106,12 @@ export async function openPhone(browser, options = {}) {
       await tap('Sign in');
     },
 
+    openGrid() {
+      // It shows the whole community's photos, and another test may just have deleted one.
+      expected.push(/status of 404.*\/media\//);
+      return tab('Grid').click();
+    },
+
     async openSettings() {
       await tap(/^My profile/);
       await tap('Settings');

@@ -1,3 +1,4 @@
+import type { Access } from '@porchlight/domain/account';
 import { otherOfPair, ownerOf, randomId } from '@porchlight/domain/ids';
 import { eraseConversation } from '../messages/conversation';
 import { leaveAllRooms } from '../rooms/roomStore';
@@ -59,6 +60,16 @@ const unnameReports = (uid: string) =>
       });
     }),
   );
+
+/** Shuts the account out at once. A trigger does the rest. */
+export const beginErasing = (uid: string) =>
+  db.doc(`access/${uid}`).set({
+    status: 'deleting',
+    role: 'member',
+    hasProfile: false,
+    hidden: [],
+    suspensionReason: null,
+  } satisfies Access);
 
 /** Safe to cut off and run again: `access` goes last, and marks the work as unfinished. */
 export async function eraseAccount(uid: string) {

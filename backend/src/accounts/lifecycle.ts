@@ -6,7 +6,7 @@ import { db, matching, readAccess } from '../platform/firestore';
 import { deleteAll } from '../platform/pages';
 import { refusal } from '../platform/refusal';
 import { every, onChange } from '../platform/triggers';
-import { eraseAccount } from './erase';
+import { beginErasing, eraseAccount } from './erase';
 
 const FRESH_SIGN_IN_MS = 5 * MINUTE;
 const RECEIPT_LIFETIME_MS = 180 * DAY;
@@ -14,17 +14,11 @@ const RECEIPT_LIFETIME_MS = 180 * DAY;
 export const deleteAccount = callable(
   'deleteAccount',
   { for: 'signedIn' },
-  async (_, { uid, token, hidden }) => {
+  async (_, { uid, token }) => {
     if (Date.now() - token.auth_time * SECOND > FRESH_SIGN_IN_MS) {
       throw refusal('signedOut');
     }
-    await db.doc(`access/${uid}`).set({
-      status: 'deleting',
-      role: 'member',
-      hasProfile: false,
-      hidden,
-      suspensionReason: null,
-    } satisfies Access);
+    await beginErasing(uid);
   },
 );
 

@@ -55,6 +55,9 @@ export const onPost = onChange<Post>(
     if (before && touches('meetup')) {
       await tellThoseGoing(before, after);
     }
+    if (after?.status === 'removed' && touches('status')) {
+      await tellThoseGoing(after);
+    }
     if (before && !after) {
       await discardMedia(
         { targetType: 'post', targetId: id },

@@ -4,7 +4,7 @@ import { notify } from '../notifications/notify';
 import { matching } from '../platform/firestore';
 import { inPages } from '../platform/pages';
 
-/** Deleting a meetup that is still to come counts as cancelling it. */
+/** Deleting or removing a meetup that is still to come counts as cancelling it. */
 export async function tellThoseGoing(before: Post, after?: Post) {
   const meetup = (after ?? before).meetup;
   if (!meetup || before.meetup?.cancelled || meetup.startsAt < Date.now()) {

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { otherOfPair, ownerOf, pairId } from '@porchlight/domain/ids';
+import { otherOfPair } from '@porchlight/domain/ids';
 import { inviteSchema, type Invite } from '@porchlight/domain/invites';
 import { memberSchema, type Member } from '@porchlight/domain/members';
 import {
@@ -38,25 +38,14 @@ export const profileChanges = (since: number) =>
 
 export const followTable = marksTable('follows', 'followerId', 'followeeId');
 
-export const followSides = {
-  followers: { field: 'followeeId', listed: ownerOf },
-  following: { field: 'followerId', listed: otherOfPair },
-};
-export type FollowSide = keyof typeof followSides;
-
-export function followList(me: string, memberId: string, side: FollowSide) {
-  const { field, listed } = followSides[side];
-  return list({
+export const ownFollows = (me: string) =>
+  list({
     collection: 'follows',
-    where: [[field, '==', memberId]],
+    where: [['followerId', '==', me]],
     orderBy: 'createdAt',
-    cached: memberId === me,
-    needs: id => [
-      memberRef(listed(id)),
-      { table: followTable, id: pairId(me, listed(id)) },
-    ],
+    needs: id => [memberRef(otherOfPair(id))],
+    cached: true,
   });
-}
 
 export const blockTable: Table<{ name: string }> = {
   schema: z.object({ name: z.string() }),

@@ -85,11 +85,3 @@ export const upcomingMeetups = list({
   needs: id => [postRef(id)],
   cached: true,
 });
-
-export const goingList = (postId: string) =>
-  list({
-    collection: 'rsvps',
-    where: [['postId', '==', postId]],
-    orderBy: 'createdAt',
-    needs: id => [memberRef(ownerOf(id))],
-  });

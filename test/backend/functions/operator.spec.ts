@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { report } from '../support/acts';
+import { report, suspend } from '../support/acts';
 import { expect, test } from '../support/fixtures';
 import { all, idsIn, stored } from '../support/stored';
 
@@ -54,4 +54,17 @@ test('the operator settles a case about the only moderator', async ({
   expect(await all('moderationLog')).toMatchObject([
     { moderatorName: 'The operator' },
   ]);
+});
+
+test('the operator erases a suspended member who asks', async ({
+  ada,
+  mod,
+  triggers,
+}) => {
+  await suspend(mod, ada);
+  await triggers.settle();
+  await operator('erase', ada.email);
+  await triggers.settle();
+  expect(await idsIn('access')).toEqual([mod.id]);
+  expect(await all('suspensions')).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { DAY } from '@porchlight/domain/limits';
-import { approvedPlace, outcomeOf } from '../support/acts';
+import { approvedPlace, outcomeOf, decide, report } from '../support/acts';
 import { expect, test } from '../support/fixtures';
 import { cafe, plan, writes } from '../support/samples';
 import { all, idsIn, newsFor, newsTypesFor, stored } from '../support/stored';
@@ -101,3 +101,17 @@ for (const [name, { write, news, isListed }] of Object.entries(changes)) {
     expect(await idsIn('meetups')).toEqual(isListed ? [id] : []);
   });
 }
+
+test('when a moderator removes a meetup, those going hear that it is off', async ({
+  ada,
+  ben,
+  mod,
+  triggers,
+}) => {
+  const id = await ada.write(writes.meetup(ada, meetup));
+  await ben.rsvp(id);
+  await triggers.settle();
+  await decide(mod, await report(mod, 'post', id), 'remove');
+  await triggers.settle();
+  expect(await newsTypesFor(ben)).toEqual(['meetup_cancelled']);
+});

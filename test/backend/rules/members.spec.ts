@@ -2,7 +2,7 @@ import { pairId } from '@porchlight/domain/ids';
 import { HOUR, limits } from '@porchlight/domain/limits';
 import {
   blockList,
-  followList,
+  ownFollows,
   followTable,
   inviteList,
   profileChanges,
@@ -93,8 +93,7 @@ test('a follow belongs to the follower', async ({ ada, ben, cleo, mod }) => {
         ada.phone.read(followTable.path(pairId(ada.id, ben.id))),
       'own follows': () =>
         ada.phone.read(followTable.batch([pairId(ada.id, ben.id)])),
-      followers: () => ada.phone.list(followList(ada.id, ben.id, 'followers')),
-      following: () => ada.phone.list(followList(ada.id, ben.id, 'following')),
+      following: () => ada.phone.list(ownFollows(ada.id)),
       unfollow: () => ada.phone.write(writes.follow(ben.id, false)),
     },
     denies: {
@@ -111,10 +110,12 @@ test('a follow belongs to the follower', async ({ ada, ben, cleo, mod }) => {
         ada.phone.send(changeOf(writes.follow(ben.id), cleo.id, [])),
       'dropping a follower': () =>
         ada.phone.send({ path: followTable.path(pairId(ben.id, ada.id)) }),
-      'followers across a block': () =>
-        ada.phone.list(followList(ada.id, cleo.id, 'followers')),
-      'following across a block': () =>
-        ada.phone.list(followList(ada.id, cleo.id, 'following')),
+      'another’s follows': () => ada.phone.list(ownFollows(ben.id)),
+      'anyone’s followers': () =>
+        ada.phone.read({
+          collection: 'follows',
+          where: [['followeeId', '==', ben.id]],
+        }),
     },
   });
 });

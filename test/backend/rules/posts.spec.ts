@@ -3,7 +3,6 @@ import { DAY, HOUR, limits } from '@porchlight/domain/limits';
 import {
   commentTable,
   communityGrid,
-  goingList,
   likeTable,
   postsBy,
   postTable,
@@ -206,12 +205,20 @@ test('all that hangs on a post closes when it is removed', async ({
   const attempts = {
     thread: () => ben.phone.list(thread(postId)),
     comments: () => ben.phone.read(commentTable.batch([commentId])),
-    'who is going': () => ben.phone.list(goingList(postId)),
     comment: () => ben.phone.write(writes.comment(ben, postId)),
     like: () => ben.phone.write(writes.like(postId)),
     going: () => ben.phone.write(writes.rsvp(postId)),
   };
-  await expectRules({ allows: attempts });
+  await expectRules({
+    allows: attempts,
+    denies: {
+      'who is going': () =>
+        ben.phone.read({
+          collection: 'rsvps',
+          where: [['postId', '==', postId]],
+        }),
+    },
+  });
   await patch(postTable.path(postId), { status: 'removed' });
   await expectRules({ denies: attempts });
 });

@@ -39,6 +39,13 @@ function MemberPosts({ member }: { member: Member }) {
     kind => isOwn && photos === (kind === 'photo'),
   );
 
+  // A member with no photos opens on their other posts.
+  const [isDecided, setDecided] = useState(false);
+  if (!isDecided && paging.status === 'ready') {
+    setDecided(true);
+    setShape(ids.length === 0 && member.postCount > 0 ? 'cards' : shape);
+  }
+
   return (
     <PostList
       shape={shape}

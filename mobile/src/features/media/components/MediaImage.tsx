@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import {
   Image,
   StyleSheet,
@@ -41,6 +41,7 @@ export function MediaImage({
   const missing = failed || (url !== undefined && uri === null);
   const label = media.alt || (media.type === 'image' ? 'Photo' : 'Video');
 
+  const fail = useCallback(() => setFailedUri(uri ?? null), [uri]);
   const settle = useEffectEvent(() => onSettled?.());
   useEffect(() => {
     if (uri === null) {
@@ -82,7 +83,7 @@ export function MediaImage({
           accessibilityIgnoresInvertColors
           source={{ uri }}
           resizeMode={fit}
-          onError={() => setFailedUri(uri)}
+          onError={fail}
           onLoadEnd={onSettled}
           style={StyleSheet.absoluteFill}
         />

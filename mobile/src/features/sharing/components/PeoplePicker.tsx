@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { otherOfPair } from '@porchlight/domain/ids';
-import { followList } from '../../../api/members';
+import { ownFollows } from '../../../api/members';
 import { inbox } from '../../../api/messages';
 import { Hint } from '../../../components/Hint';
 import { WithoutRows } from '../../../components/PagedList';
@@ -21,7 +21,7 @@ type PeoplePickerProps = {
 export function PeoplePicker({ title, onPick, onClose }: PeoplePickerProps) {
   const me = useMe();
   const recent = useList(inbox(me));
-  const followed = useList(followList(me, me, 'following'));
+  const followed = useList(ownFollows(me));
   const known = [...new Set([...recent.ids, ...followed.ids].map(otherOfPair))];
 
   function pick(memberId: string) {

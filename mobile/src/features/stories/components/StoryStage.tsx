@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
@@ -48,6 +48,7 @@ export function StoryStage({
   const [loaded, setLoaded] = useState(false);
   useEffect(() => watchScreenReader(setScreenReader), [watchScreenReader]);
 
+  const startClock = useCallback(() => setLoaded(true), []);
   const counting = loaded && !paused && !held && !screenReader;
   const finish = useEffectEvent(onNext);
   useEffect(() => {
@@ -99,7 +100,7 @@ export function StoryStage({
           <MediaImage
             media={media}
             fit="contain"
-            onSettled={() => setLoaded(true)}
+            onSettled={startClock}
             style={StyleSheet.absoluteFill}
           />
         )}
