@@ -1,5 +1,8 @@
 import pWaitFor from 'p-wait-for';
 import { DAY, MINUTE } from '@porchlight/domain/limits';
+import { copyFile } from 'node:fs/promises';
+import path from 'node:path';
+import { randomId } from '@porchlight/domain/ids';
 import { holderOf } from '../../backend/src/members/handles';
 import { db } from '../../backend/src/platform/firestore';
 import { actorFor } from './actors';
@@ -7,9 +10,6 @@ import { addDemoLife, ago } from './demoLife';
 import { addDemoMembers } from './demoMembers';
 import { addDemoPlaces } from './demoPlaces';
 import { createDemoMedia } from './media/demoMedia';
-import { copyFile } from 'node:fs/promises';
-import path from 'node:path';
-import { randomId } from '@porchlight/domain/ids';
 
 const stories = [
   ['night_market', 'fireworks'],

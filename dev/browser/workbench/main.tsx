@@ -8,14 +8,12 @@ const isWide = window.innerWidth >= 760;
 if (isWide) {
   document.body.className = 'wide';
   const src = `app.html${window.location.search}${window.location.hash}`;
-  document
-    .getElementById('app')
-    ?.append(
-      Object.assign(document.createElement('iframe'), {
-        src,
-        title: 'Porchlight',
-      }),
-    );
+  document.getElementById('app')?.append(
+    Object.assign(document.createElement('iframe'), {
+      src,
+      title: 'Porchlight',
+    }),
+  );
 } else {
   await import('../main');
 }

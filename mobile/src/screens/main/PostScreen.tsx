@@ -1,9 +1,9 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { Hint } from '../../components/Hint';
 import { PagedList } from '../../components/PagedList';
-import { ScrollView } from 'react-native';
 import { CommentBar } from '../../features/comments/components/CommentBar';
 import { CommentRow } from '../../features/comments/components/CommentRow';
 import { useThread } from '../../features/comments/lib/useThread';

@@ -1,3 +1,4 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Ear from 'lucide-react-native/icons/ear';
@@ -42,7 +43,7 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>) {
   const { roomId } = route.params;
   const me = useMe();
   const door = useRoomDoor();
-  const { leave } = useRoomMoves();
+  const { leave, act } = useRoomMoves();
   const { menu } = useOverlays();
   const { copyLink } = useCopyActions();
   const safetyActions = useSafetyActions();
@@ -68,6 +69,11 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>) {
           ? { label: 'Use the earpiece', icon: Ear }
           : { label: 'Use the loudspeaker', icon: Volume2 }),
         onPress: () => door.inside()?.setLoudspeaker(!stay?.loudspeaker),
+      },
+      !!room?.speakerIds.includes(me) && {
+        label: 'Step down',
+        icon: ArrowDown,
+        onPress: () => act('moveToListeners'),
       },
       copyLink({ kind: 'room', id: roomId }),
       ...safetyActions('room', roomId),

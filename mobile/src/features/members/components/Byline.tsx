@@ -6,8 +6,8 @@ import { arrange } from '../../../theme/arrange';
 import { useOpenProfile } from '../../../utils/routes';
 import { timeSince } from '../../../utils/wording';
 import { useName } from '../lib/useName';
-import { MemberAvatar } from './MemberAvatar';
 import { useForeground } from '../../../utils/useForeground';
+import { MemberAvatar } from './MemberAvatar';
 
 type BylineProps = {
   memberId: string;

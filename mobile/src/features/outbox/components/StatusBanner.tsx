@@ -8,8 +8,8 @@ import { health } from '../../../store/health';
 import { useStored } from '../../../store/hooks';
 import { space } from '../../../theme/tokens';
 import { counted } from '../../../utils/wording';
-import { RefusedSheet } from './RefusedSheet';
 import { selectFailed } from '../lib/unsent';
+import { RefusedSheet } from './RefusedSheet';
 
 export function StatusBanner() {
   const { present } = useOverlays();

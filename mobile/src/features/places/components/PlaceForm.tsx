@@ -6,6 +6,7 @@ import {
   type PlaceDetails,
   type Position,
 } from '@porchlight/domain/places';
+import { useState } from 'react';
 import { ChoiceField } from '../../../components/Choices';
 import { Field } from '../../../components/Field';
 import { ScrollBody } from '../../../components/ScrollBody';
@@ -13,7 +14,6 @@ import { Submit } from '../../../components/Submit';
 import { useDraftForm } from '../../../store/useDraftForm';
 import { PositionPicker } from '../../map/components/PositionPicker';
 import { categoryLooks } from '../../map/lib/categories';
-import { useState } from 'react';
 
 const categories = placeCategories.map(value => ({
   value,

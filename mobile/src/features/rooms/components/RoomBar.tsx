@@ -1,3 +1,4 @@
+import Hand from 'lucide-react-native/icons/hand';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { isAudible } from '@porchlight/domain/rooms';
@@ -9,10 +10,10 @@ import { arrange } from '../../../theme/arrange';
 import { colors, radii, space } from '../../../theme/tokens';
 import { usePermission } from '../../permissions/lib/usePermission';
 import { useRoomMoves } from '../lib/useRoomMoves';
-import { LiveLabel } from './LiveLabel';
-import { MicrophoneButton } from './MicrophoneButton';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { Typography } from '../../../components/Typography';
+import { LiveLabel } from './LiveLabel';
+import { MicrophoneButton } from './MicrophoneButton';
 
 /** The room, shrunk. Once the stay is over it says why, until it is closed. */
 export function RoomBar() {
@@ -25,6 +26,7 @@ export function RoomBar() {
     return null;
   }
   const { roomId, room, farewell } = visit;
+  const hands = room?.hostId === me ? room.raisedHands.length : 0;
 
   return (
     <View
@@ -50,6 +52,14 @@ export function RoomBar() {
               text={room?.title ?? 'Joining…'}
             />
           </Tappable>
+          {hands > 0 && (
+            <RoundButton
+              label="Raised hands"
+              icon={Hand}
+              badge={hands}
+              onPress={() => join(roomId)}
+            />
+          )}
           {room && isAudible(room, me) && (
             <MicrophoneButton room={room} askPermission={microphone.request} />
           )}
