@@ -113,7 +113,9 @@ export function PagedList<Item>({
   const drawList: PullToRefreshProps['children'] = control => (
     <LegendList
       recycleItems={false}
-      onEndReached={list.data.length > 0 ? paging.loadMore : undefined}
+      onEndReached={
+        list.data.length >= ROWS_THAT_SCROLL ? paging.loadMore : undefined
+      }
       onEndReachedThreshold={0.3}
       refreshControl={control}
       ListEmptyComponent={

@@ -64,7 +64,13 @@ export const uploads = createSlice({
       state,
       { payload }: PayloadAction<{ id: string; progress: number | 'failed' }>,
     ) {
-      state[payload.id] = payload.progress;
+      // A failure stands through the automatic tries, so that its notice does not flicker.
+      if (state[payload.id] !== 'failed' || payload.progress === 1) {
+        state[payload.id] = payload.progress;
+      }
+    },
+    restarted(state, { payload: id }: PayloadAction<string>) {
+      delete state[id];
     },
   },
   extraReducers: builder =>

@@ -9,7 +9,7 @@ import { health } from '../health';
 import { serverNow } from '../selectors';
 import { watch } from '../state';
 import { createDelivery, type OutboxContext } from './deliver';
-import { outbox } from './outbox';
+import { outbox, uploads } from './outbox';
 import { laneOf } from './policy';
 import { retireSentItems } from './retire';
 
@@ -104,6 +104,7 @@ export function startSender(context: OutboxContext) {
     },
 
     retry(id: string) {
+      store.dispatch(uploads.actions.restarted(id));
       if (
         store
           .getState()

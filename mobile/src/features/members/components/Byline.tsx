@@ -45,7 +45,7 @@ export function Byline({ memberId, at, edited, small }: BylineProps) {
             {handle && `@${handle}`}
           </Typography>
           <Typography variant="caption" tone="soft">
-            {facts.map(fact => `\u00a0· ${fact}`)}
+            {facts.map(fact => ` · ${fact}`.replaceAll(' ', '\u00a0'))}
           </Typography>
         </View>
       </View>
