@@ -10,7 +10,8 @@ import { everything, patch } from '../support/stored';
 /** One document of each collection, the member's own where there is one. */
 async function specimens(member) {
   const closeness = ({ ref }, text) =>
-    2 * Number(ref.path.includes(`/${member.id}`)) +
+    4 * Number(ref.path.split('/').includes(member.id)) +
+    2 * Number(ref.path.includes(member.id)) +
     Number(text.includes(member.id));
   const ranked = (await everything())
     .filter(document => document.get('status') !== 'removed')
