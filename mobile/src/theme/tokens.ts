@@ -63,5 +63,5 @@ export const typeScale = {
   strong: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 22 },
   heading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 24 },
   title: { fontFamily: fonts.heavy, fontSize: 20, lineHeight: 26 },
-  display: { fontFamily: fonts.heavy, fontSize: 28, lineHeight: 34 },
+  display: { fontFamily: fonts.heavy, fontSize: 28, lineHeight: 36 },
 } as const;

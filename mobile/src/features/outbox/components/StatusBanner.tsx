@@ -22,6 +22,7 @@ export function StatusBanner() {
   const unsaved = useStored(state => state.health.unsaved.length > 0);
   const refused = useStored(state => selectFailed(state).length);
 
+  const failures = `${counted(refused, 'item')} couldn’t be sent. Tap to review.`;
   const review = () => present(close => <RefusedSheet onClose={close} />);
 
   return offline || overBudget || unsaved || refused > 0 ? (
@@ -44,10 +45,8 @@ export function StatusBanner() {
         <Notice text="Couldn’t save to this phone. Free up some space, and keep the app open until all is sent." />
       )}
       {refused > 0 && (
-        <Tappable onPress={review}>
-          <Notice
-            text={`${counted(refused, 'item')} couldn’t be sent. Tap to review.`}
-          />
+        <Tappable aria-label={failures} onPress={review}>
+          <Notice text={failures} />
         </Tappable>
       )}
     </View>
