@@ -147,5 +147,5 @@ const styles = StyleSheet.create({
   wide: { alignSelf: 'stretch' },
   name: { maxWidth: '100%', textAlign: 'center' },
   bio: { maxWidth: '100%' },
-  count: { flexGrow: 1, flexBasis: 72 },
+  count: { flexGrow: 1, minWidth: 72 },
 });

@@ -3,7 +3,7 @@ import { Typography } from '../../../components/Typography';
 
 export function LiveLabel({ room }: { room: Room }) {
   return (
-    <Typography variant="overline" tone="danger">
+    <Typography variant="overline" tone="danger" maxFontSizeMultiplier={1.4}>
       ● Live · {room.listenerCount} listening
     </Typography>
   );
