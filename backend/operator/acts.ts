@@ -20,17 +20,24 @@ export function makeCodes(wanted: number) {
   );
 }
 
+async function accountOf(handleOrEmail: string) {
+  const email = emailSchema.safeParse(handleOrEmail).data;
+  return email
+    ? (await auth.getUserByEmail(email)).uid
+    : holderOf(handleSchema.parse(handleOrEmail));
+}
+
 /** For someone who cannot do it in the app, such as a suspended member. */
-export async function erase(email: string) {
-  const { uid } = await auth.getUserByEmail(emailSchema.parse(email));
+export async function erase(handleOrEmail: string) {
+  const uid = await accountOf(handleOrEmail);
+  if (!uid) {
+    throw new Error(`No account matches ${handleOrEmail}.`);
+  }
   await beginErasing(uid);
 }
 
 export async function setRole(handleOrEmail: string, role: Role) {
-  const email = emailSchema.safeParse(handleOrEmail).data;
-  const uid = email
-    ? (await auth.getUserByEmail(email)).uid
-    : await holderOf(handleSchema.parse(handleOrEmail));
+  const uid = await accountOf(handleOrEmail);
   await db.runTransaction(async tx => {
     if (!uid || !(await readAccess(uid, tx))?.hasProfile) {
       throw new Error(`No member with a profile matches ${handleOrEmail}.`);

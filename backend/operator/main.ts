@@ -57,10 +57,10 @@ program
   });
 
 program
-  .command('erase <email>')
+  .command('erase <handle-or-email>')
   .description('delete an account for good, at its owner’s request')
-  .action(async (email: string) => {
-    await (await acts()).erase(email);
+  .action(async (who: string) => {
+    await (await acts()).erase(who);
     console.log('The account is being erased.');
   });
 

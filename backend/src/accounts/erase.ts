@@ -1,9 +1,14 @@
 import type { Access } from '@porchlight/domain/account';
 import { otherOfPair, ownerOf, randomId } from '@porchlight/domain/ids';
 import { eraseConversation } from '../messages/conversation';
-import { leaveAllRooms } from '../rooms/roomStore';
+import { forgetRemovals, leaveAllRooms } from '../rooms/roomStore';
 import { db, matching } from '../platform/firestore';
-import { deleteAll, inPages, updateAll } from '../platform/pages';
+import {
+  deleteAll,
+  inPages,
+  STUBS_PER_PAGE,
+  updateAll,
+} from '../platform/pages';
 import { deleteSignIn } from './signIn';
 
 // Each deletion fires the trigger that corrects counts, timelines and notifications.
@@ -20,6 +25,8 @@ const owned = {
   notifications: ['userId', 'actorId'],
   handles: ['uid'],
 };
+
+const holdNoText = ['follows', 'likes', 'rsvps', 'storyViews'];
 
 const keptWithoutName = {
   inviteCodes: ['ownerId', 'usedBy'],
@@ -74,9 +81,13 @@ export const beginErasing = (uid: string) =>
 /** Safe to cut off and run again: `access` goes last, and marks the work as unfinished. */
 export async function eraseAccount(uid: string) {
   await deleteSignIn(uid);
-  await leaveAllRooms(uid, { forget: true });
+  await leaveAllRooms(uid);
+  await forgetRemovals(uid);
   for (const { collection, field } of pairs(owned)) {
-    await deleteAll(matching(collection, field, uid));
+    await deleteAll(
+      matching(collection, field, uid),
+      holdNoText.includes(collection) ? STUBS_PER_PAGE : undefined,
+    );
   }
   await eraseConversations(uid);
   await unnameReports(uid);

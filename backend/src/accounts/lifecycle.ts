@@ -2,8 +2,9 @@ import type { Access } from '@porchlight/domain/account';
 import { DAY, MINUTE, SECOND } from '@porchlight/domain/limits';
 import { applyStanding } from '../moderation/standing';
 import { callable } from '../platform/callable';
+import { logFailure } from '../platform/failures';
 import { db, matching, readAccess } from '../platform/firestore';
-import { deleteAll } from '../platform/pages';
+import { deleteAll, STUBS_PER_PAGE } from '../platform/pages';
 import { refusal } from '../platform/refusal';
 import { every, onChange } from '../platform/triggers';
 import { beginErasing, eraseAccount } from './erase';
@@ -41,15 +42,17 @@ export const sweepAccounts = every('60 minutes', async () => {
     .limit(20)
     .get();
   for (const { id } of unfinished.docs) {
-    await eraseAccount(id);
+    await eraseAccount(id).catch(logFailure(`access/${id}`));
   }
   await deleteAll(
     db
       .collectionGroup('receipts')
       .where('createdAt', '<', new Date(Date.now() - RECEIPT_LIFETIME_MS)),
+    STUBS_PER_PAGE,
   );
   // A budget names its owner's last write, and so perhaps a member who has since been erased.
   await deleteAll(
     db.collection('budgets').where('spentAt', '<', new Date(Date.now() - DAY)),
+    STUBS_PER_PAGE,
   );
 });

@@ -12,7 +12,7 @@ import { onChange } from '../platform/triggers';
 import { syncItem } from './fanOut';
 
 async function effectsOf(post: Post) {
-  const { id, authorId, meetup, createdAt } = post;
+  const { id, authorId, authorActive, meetup, createdAt } = post;
   if (post.status !== 'visible') {
     return {};
   }
@@ -30,14 +30,16 @@ async function effectsOf(post: Post) {
   return {
     counters: [`users/${authorId}#postCount`],
     documents: [
-      post.kind === 'photo' && {
-        path: `grid/${id}`,
-        fields: { createdAt: new Date(createdAt) },
-      },
-      meetup?.cancelled === false && {
-        path: `meetups/${id}`,
-        fields: { startsAt: new Date(meetup.startsAt) },
-      },
+      authorActive &&
+        post.kind === 'photo' && {
+          path: `grid/${id}`,
+          fields: { createdAt: new Date(createdAt) },
+        },
+      authorActive &&
+        meetup?.cancelled === false && {
+          path: `meetups/${id}`,
+          fields: { startsAt: new Date(meetup.startsAt) },
+        },
       ...(await Promise.all(mentions)),
     ],
   };
@@ -49,7 +51,7 @@ export const onPost = onChange<Post>(
     if (touches()) {
       await syncItem('posts', id);
     }
-    if (touches('text', 'status', 'meetup')) {
+    if (touches('text', 'status', 'authorActive', 'meetup')) {
       await applyEffects(`posts/${id}`, effectsOf);
     }
     if (before && touches('meetup')) {

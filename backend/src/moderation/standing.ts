@@ -1,8 +1,9 @@
 import type { Query } from 'firebase-admin/firestore';
 import { otherOfPair, ownerOf } from '@porchlight/domain/ids';
+import { revokeSignIn } from '../accounts/signIn';
 import { syncConversation } from '../messages/conversation';
-import { auth, db, matching, readAccess } from '../platform/firestore';
-import { inPages } from '../platform/pages';
+import { db, matching, readAccess } from '../platform/firestore';
+import { idsIn, inPages } from '../platform/pages';
 import { leaveAllRooms } from '../rooms/roomStore';
 
 /**
@@ -11,7 +12,7 @@ import { leaveAllRooms } from '../rooms/roomStore';
  */
 export async function applyStanding(uid: string) {
   if ((await readAccess(uid))?.status === 'suspended') {
-    await auth.revokeRefreshTokens(uid);
+    await revokeSignIn(uid);
     await leaveAllRooms(uid);
   }
 
@@ -39,10 +40,8 @@ export async function applyStanding(uid: string) {
     actorActive,
   }));
 
-  const conversationIds: string[] = [];
-  await inPages(
+  const conversationIds = await idsIn(
     db.collection('conversations').where('memberIds', 'array-contains', uid),
-    page => conversationIds.push(...page.map(({ id }) => id)),
   );
   for (const id of conversationIds) {
     await syncConversation(ownerOf(id), otherOfPair(id));

@@ -1,6 +1,7 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { isDeepStrictEqual } from 'node:util';
+import { logIfPermanent } from './failures';
 import { dataOf } from './firestore';
 
 const LONGEST_RUN_SEC = 540;
@@ -30,7 +31,9 @@ export function onChange<Data>(
         !before ||
         !after ||
         fields.some(field => !isDeepStrictEqual(before[field], after[field]));
-      return handle({ id, parentId, before, after, touches });
+      return handle({ id, parentId, before, after, touches }).catch(
+        logIfPermanent(`${collection}/${id}`),
+      );
     },
   );
 }

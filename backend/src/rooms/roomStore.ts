@@ -1,9 +1,16 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  FieldValue,
+  type DocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
+import { ownerOf } from '@porchlight/domain/ids';
 import type { Room } from '@porchlight/domain/rooms';
+import { logIfPermanent } from '../platform/failures';
 import { dataOf, db, matching, read } from '../platform/firestore';
-import { inPages } from '../platform/pages';
-import { minus, unseated } from './stage';
+import { idsIn, updateAll } from '../platform/pages';
+import { unseated } from './stage';
 
 /** Stores a room with the fields that follow from the others. */
 export function saveRoom(tx: Transaction, { id, ...room }: Room) {
@@ -46,25 +53,25 @@ export function liveRoomsQuery(hostId?: string) {
 export const roomsOf = (documents: DocumentSnapshot[]) =>
   documents.flatMap(room => dataOf<Room>(room) ?? []);
 
-export async function liveRooms(hostId?: string): Promise<Room[]> {
-  const rooms: Room[] = [];
-  await inPages(liveRoomsQuery(hostId), page => rooms.push(...roomsOf(page)));
-  return rooms;
-}
-
-/** `forget` also drops the record that a host removed the member. */
 export async function leaveAllRooms(
   memberId: string,
-  { hostedBy, forget }: { hostedBy?: string; forget?: boolean } = {},
+  { hostedBy }: { hostedBy?: string } = {},
 ) {
-  for (const { id } of await liveRooms(hostedBy)) {
-    await changeLiveRoom(id, room =>
-      unseated(
-        forget
-          ? { ...room, removedIds: minus(room.removedIds, memberId) }
-          : room,
-        memberId,
-      ),
-    );
+  const seated = db
+    .collection('rooms')
+    .where(new FieldPath('seats', memberId), '>', '');
+  for (const id of await idsIn(seated)) {
+    if (!hostedBy || hostedBy === ownerOf(id)) {
+      await changeLiveRoom(id, room => unseated(room, memberId)).catch(
+        logIfPermanent(`rooms/${id}`),
+      );
+    }
   }
 }
+
+/** Drops each record that a host removed the member. */
+export const forgetRemovals = (memberId: string) =>
+  updateAll(
+    db.collection('rooms').where('removedIds', 'array-contains', memberId),
+    { removedIds: FieldValue.arrayRemove(memberId) },
+  );

@@ -3,8 +3,7 @@ import type { Room, RoomAction } from '@porchlight/domain/rooms';
 import { refusal } from '../platform/refusal';
 
 const plus = (ids: string[], id: string) => [...new Set([...ids, id])];
-export const minus = (ids: string[], id: string) =>
-  ids.filter(each => each !== id);
+const minus = (ids: string[], id: string) => ids.filter(each => each !== id);
 
 export const ended = (room: Room): Room => ({
   ...room,

@@ -1,10 +1,11 @@
 import { HOUR, limits } from '@porchlight/domain/limits';
 import type { Room } from '@porchlight/domain/rooms';
 import { applyEffects } from '../platform/effects';
+import { logFailure } from '../platform/failures';
 import { db, matching, read } from '../platform/firestore';
-import { deleteAll } from '../platform/pages';
+import { deleteAll, idsIn } from '../platform/pages';
 import { every, onChange } from '../platform/triggers';
-import { changeLiveRoom, liveRooms } from './roomStore';
+import { changeLiveRoom, liveRoomsQuery } from './roomStore';
 import { ended, unseated } from './stage';
 
 // Signals hold network addresses, so they go as soon as their member does.
@@ -46,7 +47,7 @@ export const onRoom = onChange<Room>(
 );
 
 export const sweepRooms = every('1 minutes', async () => {
-  for (const { id } of await liveRooms()) {
+  for (const id of await idsIn(liveRoomsQuery())) {
     await changeLiveRoom(id, async (room, tx) => {
       if (
         (room.noSpeakersSince ?? Infinity) + limits.roomSilenceMs <=
@@ -60,7 +61,7 @@ export const sweepRooms = every('1 minutes', async () => {
           .where('at', '<', new Date(Date.now() - limits.presenceMs)),
       );
       return silent.docs.reduce((rest, beat) => unseated(rest, beat.id), room);
-    });
+    }).catch(logFailure(`rooms/${id}`));
   }
   // An ended room stays a while, so that it can still be reported.
   await deleteAll(

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { auth } from '../../../backend/src/platform/firestore';
 import { report, suspend } from '../support/acts';
 import { expect, test } from '../support/fixtures';
 import { all, idsIn, stored } from '../support/stored';
@@ -67,4 +68,14 @@ test('the operator erases a suspended member who asks', async ({
   await triggers.settle();
   expect(await idsIn('access')).toEqual([mod.id]);
   expect(await all('suspensions')).toEqual([]);
+});
+
+test('the operator erases by handle a member whose sign-in is gone', async ({
+  ada,
+  triggers,
+}) => {
+  await auth.deleteUser(ada.id);
+  await operator('erase', '@ada');
+  await triggers.settle();
+  expect(await idsIn('users')).toEqual([]);
 });

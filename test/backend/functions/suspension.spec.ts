@@ -4,8 +4,19 @@ import { addInvitee, unusedCodeOf } from '../../../dev/seed/actors';
 import { unreadConversations } from '../../../mobile/src/api/messages';
 import { decide, outcomeOf, publish, report, suspend } from '../support/acts';
 import { expect, test } from '../support/fixtures';
-import { all, newsTypesFor, stored } from '../support/stored';
-import { deliver, deliverWithEveryCut } from '../support/triggers';
+import { documentOf, writes } from '../support/samples';
+import {
+  all,
+  countIn,
+  newsTypesFor,
+  stored,
+  storeMany,
+} from '../support/stored';
+import {
+  deliver,
+  deliverCutOff,
+  deliverWithEveryCut,
+} from '../support/triggers';
 
 test('a suspension hides all of a member and lifting it restores all but removals, though both are cut off', async ({
   ada,
@@ -101,4 +112,45 @@ test('a suspension revokes the member’s sign-in', async ({
   await triggers.settle();
   revoke.mock.restore();
   expect(revoke.mock.calls.map(call => call.arguments)).toEqual([[ada.id]]);
+});
+
+test('a suspension and its lifting reach pages of photos and the grid, though cut off between pages', async ({
+  ada,
+  mod,
+  triggers,
+}) => {
+  await storeMany(70, () =>
+    documentOf(writes.post(ada, { kind: 'photo' }), ada.id),
+  );
+  await triggers.settle();
+  const shown = async () => (await all('posts', { authorActive: true })).length;
+  async function expectToResume(transactions, to) {
+    const change = (await triggers.take()).find(
+      ({ name }) => name === 'onAccess',
+    );
+    await deliverCutOff(change, transactions);
+    expect([0, 70]).not.toContain(await shown());
+    await deliver(change);
+    await triggers.settle();
+    expect([await shown(), await countIn('grid')]).toEqual([to, to]);
+  }
+
+  await suspend(mod, ada);
+  await expectToResume(3, 0);
+  await mod.call('liftSuspension', { memberId: ada.id });
+  await expectToResume(2, 70);
+});
+
+test('a suspension hides a member who has deleted their sign-in', async ({
+  ada,
+  mod,
+  triggers,
+}) => {
+  const postId = await ada.post('Abuse');
+  await auth.deleteUser(ada.id);
+  await suspend(mod, ada);
+  await triggers.settle();
+  expect(await stored(`posts/${postId}`)).toMatchObject({
+    authorActive: false,
+  });
 });

@@ -1,5 +1,6 @@
 import { newAddressedId, newOwnedId, randomId } from '@porchlight/domain/ids';
 import { DAY } from '@porchlight/domain/limits';
+import { changeOf } from '../../../mobile/src/api/writes';
 
 export const times = (count, make) =>
   Array.from({ length: count }, (_, index) => make(index));
@@ -83,6 +84,7 @@ export const writes = {
   like: mark('like'),
   rsvp: mark('rsvp'),
   follow: mark('follow'),
+  askForEarlierPosts: id => ({ act: 'askForEarlierPosts', id }),
   block: (id, on = true) => ({ act: 'block', id, on, name: 'Someone' }),
   readMessages: (id, upTo = Date.now()) => ({ act: 'readMessages', id, upTo }),
   readNotifications: (upTo = Date.now()) => ({
@@ -110,3 +112,9 @@ export const writes = {
     ...fields,
   }),
 };
+
+/** The path and fields that a write would store. */
+export function documentOf(write, memberId) {
+  const { path, fields } = changeOf(write, memberId, [], new Date());
+  return [path, fields];
+}
