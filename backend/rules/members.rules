@@ -36,6 +36,9 @@ match /follows/{id} {
     && id == me() + '_' + incoming().followeeId
     && incoming().createdAt == request.time
     && isMemberShown(stored('users', incoming().followeeId));
+  allow update: if isPaidFor() && ownerOf(id) == me()
+    && changesOnly('askedForMoreAt')
+    && incoming().askedForMoreAt == request.time;
   allow delete: if isPaidFor() && ownerOf(id) == me();
 }
 

@@ -7,6 +7,7 @@ export const MEGABYTE = 1024 * 1024;
 /** Text limits count characters as people see them. The rules are built from this table too. */
 export const limits = {
   minimumAge: 16,
+  email: 254,
   passwordMin: 8,
   passwordMax: 128,
   handleMin: 3,
@@ -26,6 +27,7 @@ export const limits = {
   comment: 500,
   message: 2000,
   mentionsNotified: 10,
+  postsPerBackfill: 50,
 
   photosPerPost: 10,
   photoDescription: 300,
@@ -48,7 +50,7 @@ export const limits = {
   heartbeatMs: 20 * SECOND,
   presenceMs: 65 * SECOND,
   reactionGapMs: 500,
-  signalGapMs: 200,
+  signalGapMs: SECOND,
   signalLength: 12000,
 
   placeName: 60,

@@ -1,16 +1,19 @@
 import { otherOfPair, ownerOf } from '@porchlight/domain/ids';
-import { syncFollow } from '../feed/fanOut';
+import { bringPosts, syncFollow } from '../feed/backfill';
 import { notificationOf } from '../notifications/notify';
 import { applyEffects } from '../platform/effects';
 import { onChange } from '../platform/triggers';
 
-export const onFollow = onChange('follows', async ({ id, touches }) => {
+type Follow = { createdAt: number; askedForMoreAt?: number };
+
+export const onFollow = onChange<Follow>('follows', async ({ id, touches }) => {
   if (!touches()) {
+    await (touches('askedForMoreAt') && bringPosts(id, 'bookmark'));
     return;
   }
   const [followerId, followeeId] = [ownerOf(id), otherOfPair(id)];
-  await syncFollow(followerId, followeeId);
-  await applyEffects<{ createdAt: number }>(`follows/${id}`, async follow => ({
+  await syncFollow(id);
+  await applyEffects<Follow>(`follows/${id}`, async follow => ({
     counters: [
       `users/${followerId}#followingCount`,
       `users/${followeeId}#followerCount`,

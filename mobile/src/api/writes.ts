@@ -35,6 +35,7 @@ export type Write = { id: string } & (
   | ({ act: 'like' } & Mark)
   | ({ act: 'rsvp' } & Mark)
   | ({ act: 'follow' } & Mark)
+  | { act: 'askForEarlierPosts' }
   | { act: 'block'; on: boolean; name: string }
   | { act: 'viewStory' }
   | { act: 'readMessages'; upTo: number }
@@ -120,6 +121,8 @@ export function changeOf(
       return mark('rsvps', write.on, { userId: me, postId: id });
     case 'follow':
       return mark('follows', write.on, { followerId: me, followeeId: id });
+    case 'askForEarlierPosts':
+      return edit(`follows/${pairId(me, id)}`, { askedForMoreAt: now });
     case 'block':
       return mark('blocks', write.on, {
         blockerId: me,

@@ -1,14 +1,14 @@
+import { bookmarkIdOf } from '@porchlight/domain/ids';
+import { limits } from '@porchlight/domain/limits';
 import { urlsOf } from '@porchlight/domain/media';
-import { changeOf } from '../../../mobile/src/api/writes';
 import { expect, test } from '../support/fixtures';
-import { photo, writes } from '../support/samples';
+import { documentOf, photo, writes } from '../support/samples';
 import { all, countIn, idsIn, storeMany, tracesOf } from '../support/stored';
-import { deliver, deliverCutOff } from '../support/triggers';
-
-function documentOf(write, memberId) {
-  const { path, fields } = changeOf(write, memberId, [], new Date());
-  return [path, fields];
-}
+import {
+  deliver,
+  deliverCutOff,
+  deliverWithEveryCut,
+} from '../support/triggers';
 
 async function expectToResume(event, { transactions, from, to }) {
   expect(await deliverCutOff(event, transactions)).toBe(false);
@@ -49,25 +49,74 @@ test('a deleted post leaves every timeline though that is cut off', async ({
   });
 });
 
-test('a follow brings 600 earlier posts in and an unfollow takes them out, though both are cut off', async ({
+test('a follow brings 600 earlier posts in a step at a time, and an unfollow takes them out though it is cut off', async ({
   ada,
   ben,
   triggers,
 }) => {
   await storeMany(600, () => documentOf(writes.post(ada), ada.id));
   await triggers.take();
+  const newestFirst = (await all('posts'))
+    .sort((a, b) => b.createdAt - a.createdAt || (a.id < b.id ? 1 : -1))
+    .map(({ id }) => id);
+  const timeline = () => idsIn(`users/${ben.id}/timeline`);
+
   await ben.follow(ada.id);
-  await expectToResume((await triggers.take())[0], {
-    transactions: 1,
-    from: 0,
-    to: 600,
-  });
+  for (
+    let read = limits.postsPerBackfill;
+    read <= 600;
+    read += limits.postsPerBackfill
+  ) {
+    await triggers.settle();
+    expect(await timeline()).toEqual(
+      [bookmarkIdOf(ada.id), ...newestFirst.slice(0, read)].sort(),
+    );
+    await ben.phone.write(writes.askForEarlierPosts(ada.id));
+  }
+  await triggers.settle();
+  expect(await timeline()).toEqual(newestFirst.toSorted());
+
   await ben.follow(ada.id, false);
   await expectToResume((await triggers.take())[0], {
     transactions: 1,
     from: 600,
     to: 0,
   });
+});
+
+test('a request for earlier posts that comes after the unfollow brings nothing', async ({
+  ada,
+  ben,
+  triggers,
+}) => {
+  await storeMany(2 * limits.postsPerBackfill, () =>
+    documentOf(writes.post(ada), ada.id),
+  );
+  await triggers.take();
+  await ben.follow(ada.id);
+  await triggers.settle();
+  await ben.write(writes.askForEarlierPosts(ada.id));
+  const [late] = await triggers.take();
+  await ben.follow(ada.id, false);
+  await triggers.settle();
+  await deliver(late);
+  expect(await countIn('timeline')).toBe(0);
+});
+
+test('a deleted post loses pages of likes and comments though that is cut off at every step', async ({
+  ada,
+  triggers,
+}) => {
+  const postId = await ada.post('Hello');
+  await triggers.settle();
+  await storeMany(70, index => documentOf(writes.like(postId), `fan${index}`));
+  await storeMany(70, () => documentOf(writes.comment(ada, postId), ada.id));
+  await triggers.take();
+  await ada.write(writes.delete('post', postId));
+  expect(await deliverWithEveryCut((await triggers.take())[0])).toBeGreaterThan(
+    5,
+  );
+  expect([await countIn('likes'), await countIn('comments')]).toEqual([0, 0]);
 });
 
 test('a deleted post leaves only a list of files for its author’s app to remove', async ({

@@ -13,6 +13,7 @@ import {
 } from '../../../mobile/src/api/notifications';
 import { dueDiscards } from '../../../mobile/src/api/discards';
 import { changeOf } from '../../../mobile/src/api/writes';
+import { changeOf } from '../../../mobile/src/api/writes';
 import { expect, test } from '../support/fixtures';
 import { each, expectRules } from '../support/phones';
 import { photo, times, writes } from '../support/samples';
@@ -179,5 +180,26 @@ test('files held as evidence stay off their owner’s list to remove', async ({
   await expectRules({
     allows: attemptsOn(`${collection}/due`),
     denies: attemptsOn(`${collection}/held`),
+  });
+});
+
+test('only a follower asks for earlier posts, and it changes nothing else', async ({
+  ada,
+  ben,
+  cleo,
+}) => {
+  await ada.follow(ben.id);
+  const request = writes.askForEarlierPosts(ben.id);
+  const asAda = changeOf(request, ada.id, []);
+  await expectRules({
+    allows: { 'the follower': () => ada.phone.write(request) },
+    denies: {
+      'without following': () => cleo.phone.write(request),
+      'for another': () => cleo.phone.send(asAda),
+      'outside the budget': () => ada.phone.sendBare(asAda),
+      'a text': () => ada.phone.alter(request, { askedForMoreAt: 'a' }),
+      'another followee': () =>
+        ada.phone.alter(request, { followeeId: cleo.id }),
+    },
   });
 });

@@ -22,14 +22,19 @@ export function laneOf(write: Write): string {
   }
 }
 
+const bookkeeping: Write['act'][] = [
+  'viewStory',
+  'readMessages',
+  'readNotifications',
+  'askForEarlierPosts',
+];
+
 const wantedStates: Write['act'][] = [
   'like',
   'rsvp',
   'follow',
   'block',
-  'viewStory',
-  'readMessages',
-  'readNotifications',
+  ...bookkeeping,
 ];
 
 /** Of several taps on one heart, only the last needs sending. Nor does anything about a deleted post. */
@@ -41,5 +46,4 @@ export const supersedes = (next: Write, earlier: Write) =>
       wantedStates.includes(next.act);
 
 /** The member did not ask for these, so they are not told about them either. */
-export const isBookkeeping = ({ act }: Write) =>
-  act === 'viewStory' || act === 'readMessages' || act === 'readNotifications';
+export const isBookkeeping = ({ act }: Write) => bookkeeping.includes(act);

@@ -1,0 +1,68 @@
+import { FieldPath } from 'firebase-admin/firestore';
+import { bookmarkIdOf, otherOfPair, ownerOf } from '@porchlight/domain/ids';
+import { limits } from '@porchlight/domain/limits';
+import { db, matching } from '../platform/firestore';
+import { inPages, STUBS_PER_PAGE } from '../platform/pages';
+import { addStub, listOf, removeStubs, type Source } from './stubs';
+
+const newestBy = (source: Source, authorId: string) =>
+  matching(source, 'authorId', authorId)
+    .orderBy('createdAt', 'desc')
+    .orderBy(FieldPath.documentId(), 'desc')
+    .select('createdAt');
+
+/**
+ * Brings in one step of a followed member's posts. A bookmark halfway down the step tells the
+ * follower's app to ask for the next, before its reader has scrolled to the end of this one.
+ */
+export function bringPosts(followId: string, from: 'newest' | 'bookmark') {
+  const [readerId, authorId] = [ownerOf(followId), otherOfPair(followId)];
+  const bookmarkRef = listOf('posts', readerId).doc(bookmarkIdOf(authorId));
+  const step = newestBy('posts', authorId).limit(limits.postsPerBackfill);
+
+  return db.runTransaction(async tx => {
+    const cursor: unknown[] | undefined =
+      from === 'bookmark' ? (await tx.get(bookmarkRef)).get('after') : [];
+    if (!cursor || !(await tx.get(db.doc(`follows/${followId}`))).exists) {
+      return;
+    }
+    const { docs } = await tx.get(
+      from === 'bookmark' ? step.startAfter(...cursor) : step,
+    );
+    docs.forEach(post => addStub(tx, 'posts', readerId, post));
+    const last = docs[limits.postsPerBackfill - 1];
+    if (last) {
+      tx.set(bookmarkRef, {
+        authorId,
+        createdAt: docs[Math.floor(docs.length / 2)]?.get('createdAt'),
+        after: [last.get('createdAt'), last.id],
+      });
+    } else if (from === 'bookmark') {
+      tx.delete(bookmarkRef);
+    }
+  });
+}
+
+/** Brings a followed member's latest posts and stories in, or takes an unfollowed one's out. */
+export async function syncFollow(followId: string) {
+  const [readerId, authorId] = [ownerOf(followId), otherOfPair(followId)];
+  const follow = db.doc(`follows/${followId}`);
+
+  if ((await follow.get()).exists) {
+    await bringPosts(followId, 'newest');
+    await inPages(
+      newestBy('stories', authorId),
+      async (stories, tx) =>
+        (await tx.get(follow)).exists &&
+        stories.forEach(story => addStub(tx, 'stories', readerId, story)),
+      STUBS_PER_PAGE,
+    );
+  } else {
+    for (const source of ['posts', 'stories'] as const) {
+      await removeStubs(
+        listOf(source, readerId).where('authorId', '==', authorId),
+        follow.path,
+      );
+    }
+  }
+}
