@@ -88,6 +88,7 @@ const functionQueries = [
   groupQuery('timeline', 'key'),
   groupQuery('rings', 'key'),
   groupQuery('messages', 'senderId'),
+  groupQuery('messages', 'media.type'),
   groupQuery('receipts', 'createdAt <'),
 ];
 

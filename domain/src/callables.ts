@@ -16,6 +16,12 @@ const listCursor = z.object({
   nanoseconds: z.number().int().min(0).lt(1e9),
   id: idSchema,
 });
+const mediaHolder = z.enum(['posts', 'stories', 'messages', 'discards']);
+export type MediaHolder = z.infer<typeof mediaHolder>;
+const mediaCursors = z
+  .array(z.object({ holder: mediaHolder, afterId: idSchema.optional() }))
+  .max(mediaHolder.options.length)
+  .default(mediaHolder.options.map(holder => ({ holder })));
 const reason = moderatorReasonSchema.optional();
 
 /** The input of each callable function. All are safe to repeat. */
@@ -30,7 +36,7 @@ export const callableInputs = {
   createProfile: profileSchema.extend({ handle: handleSchema }),
   renewInvites: nothing,
   revokeInvite: z.object({ code: codeSchema }),
-  listOwnMedia: nothing,
+  listOwnMedia: z.object({ rest: mediaCursors }),
   deleteAccount: nothing,
   serverTime: nothing,
 
@@ -69,7 +75,7 @@ export const callableInputs = {
 };
 
 type Results = {
-  listOwnMedia: { urls: string[] };
+  listOwnMedia: { urls: string[]; rest: z.infer<typeof mediaCursors> };
   serverTime: { now: number };
   searchMembers: { memberIds: string[] };
   suggestMembers: { memberIds: string[]; inviterId: string | null };

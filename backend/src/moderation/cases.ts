@@ -8,6 +8,7 @@ import {
   type Evidence,
   type ReportTarget,
 } from '@porchlight/domain/reports';
+import { releaseHeldMedia } from '../media/discards';
 import { dataOf, db, fixedId, read } from '../platform/firestore';
 import { onChange } from '../platform/triggers';
 import { nameOf } from './log';
@@ -20,7 +21,12 @@ import {
 } from './targets';
 
 type Report = ReportTarget &
-  Complaint & { id: string; createdAt: number; evidence?: Evidence };
+  Complaint & {
+    id: string;
+    state: string;
+    createdAt: number;
+    evidence?: Evidence;
+  };
 
 // These keep a case well under Firestore's 1 MB.
 const REPORTS_SHOWN = 20;
@@ -101,11 +107,16 @@ const syncCase = (target: ReportTarget) =>
 
 export const onReport = onChange<Report>(
   'reports',
-  async ({ id, before, after }) => {
-    if (after && !before) {
-      const target = { targetType: after.targetType, targetId: after.targetId };
+  async ({ id, before, after, touches }) => {
+    if (!after) {
+      return;
+    }
+    const target = { targetType: after.targetType, targetId: after.targetId };
+    if (!before) {
       await keepEvidence(await db.doc(`reports/${id}`).get(), target);
       await syncCase(target);
+    } else if (touches('state')) {
+      await releaseHeldMedia(target);
     }
   },
 );

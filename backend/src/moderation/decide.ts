@@ -7,13 +7,7 @@ import {
   type ReportTarget,
   type Verdict,
 } from '@porchlight/domain/reports';
-import {
-  db,
-  isPresent,
-  matching,
-  read,
-  readAccess,
-} from '../platform/firestore';
+import { db, isPresent, read, readAccess } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
 import { logAct, nameOf } from './log';
 import {
@@ -89,9 +83,8 @@ export const decideCase = (
       throw refusal('invalid', 'Dismiss this report, or suspend the member.');
     }
 
-    const [open, held, item, access, name] = await Promise.all([
+    const [open, item, access, name] = await Promise.all([
       tx.get(openReportsOn(target).select()),
-      tx.get(matching(`users/${authorId}/discards`, 'heldFor', caseId)),
       read<Reported>(targetPath(target), tx),
       readAccess(authorId, tx),
       nameOf(authorId),
@@ -104,7 +97,6 @@ export const decideCase = (
         verdict: action,
       }),
     );
-    held.forEach(({ ref }) => tx.update(ref, { heldFor: null }));
     tx.delete(db.doc(`cases/${caseId}`));
     tx.delete(db.doc(`queue/${caseId}`));
 

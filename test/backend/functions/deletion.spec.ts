@@ -6,9 +6,21 @@ import { addInvitee, unusedCodeOf } from '../../../dev/seed/actors';
 import { decide, outcomeOf } from '../support/acts';
 import { liveALittle } from '../support/community';
 import { expect, test } from '../support/fixtures';
-import { ago, photo, writes } from '../support/samples';
-import { all, idsIn, patch, stored, tracesOf } from '../support/stored';
-import { deliver, deliverWithEveryCut } from '../support/triggers';
+import { ago, documentOf, photo, writes } from '../support/samples';
+import {
+  all,
+  countIn,
+  idsIn,
+  patch,
+  stored,
+  storeMany,
+  tracesOf,
+} from '../support/stored';
+import {
+  deliver,
+  deliverCutOff,
+  deliverWithEveryCut,
+} from '../support/triggers';
 
 // What the privacy notice says is kept: reports, the log, and references that lead nowhere.
 const isModeration = trace =>
@@ -128,6 +140,43 @@ test('the app is told every file of its member, and none of another’s', async 
   await ben.message(ada.id, '', { media: [photo()] });
   const { urls } = await ada.call('listOwnMedia', {});
   expect(urls.sort()).toEqual([avatar.url, ...pictures.flatMap(urlsOf)].sort());
+});
+
+test('the files of a prolific member come in pages', async ({ ada, ben }) => {
+  const pictures = Array.from({ length: 520 }, (_, index) =>
+    photo(`p${index}`),
+  );
+  await storeMany(pictures.length, index => {
+    const [write, media] =
+      index % 2
+        ? [writes.post(ada), [pictures[index]]]
+        : [writes.message(ada, ben), pictures[index]];
+    const [path, fields] = documentOf(write, ada.id);
+    return [path, { ...fields, media }];
+  });
+  const first = await ada.call('listOwnMedia', {});
+  const second = await ada.call('listOwnMedia', { rest: first.rest });
+  expect([first.rest.length, second.rest.length]).toEqual([2, 0]);
+  expect([...first.urls, ...second.urls].sort()).toEqual(
+    pictures.flatMap(urlsOf).sort(),
+  );
+});
+
+test('a deletion loses 10,000 followers though it is cut off halfway', async ({
+  ada,
+  triggers,
+}) => {
+  test.slow();
+  await triggers.settle();
+  await ada.call('deleteAccount', {});
+  const [leaving] = await triggers.take();
+  await storeMany(10_000, index =>
+    documentOf(writes.follow(ada.id), `fan${index}`),
+  );
+  await deliverCutOff(leaving, 13);
+  expect(await countIn('follows')).toBe(5000);
+  await deliver(leaving);
+  expect([await countIn('follows'), await countIn('access')]).toEqual([0, 0]);
 });
 
 test('the sweep drops receipts after 180 days', async () => {

@@ -63,7 +63,7 @@ test('reported media stays in the store until its case is closed', async ({
   await triggers.settle();
   await ada.write(writes.delete('post', postId));
   expect(await due()).toEqual([]);
-  expect(await ada.call('listOwnMedia', {})).toEqual({ urls: [] });
+  expect(await ada.call('listOwnMedia', {})).toEqual({ urls: [], rest: [] });
   await decide(mod, reportId, 'remove');
   expect(await due()).toMatchObject([{ urls: media.flatMap(urlsOf) }]);
 });

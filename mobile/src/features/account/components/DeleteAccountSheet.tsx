@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { z } from 'zod/v3';
 import { passwordSchema } from '@porchlight/domain/account';
+import type { CallableInput } from '@porchlight/domain/callables';
 import { Field } from '../../../components/Field';
 import { Sheet } from '../../../components/Sheet';
 import { Submit } from '../../../components/Submit';
@@ -17,14 +18,21 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }) {
   const { call } = useRuntime();
   const session = useSession();
 
+  async function removeFiles(page: CallableInput<'listOwnMedia'>) {
+    const { urls, rest } = await call('listOwnMedia', page);
+    await pLimit(8).map(urls, url => mediaStore?.remove(url));
+    if (rest.length > 0) {
+      await removeFiles({ rest });
+    }
+  }
+
   const form = useCheckedForm({
     schema: z.object({ password: passwordSchema }),
     initial: { password: '' },
     blame: { wrongPassword: 'password' },
     async onSubmit({ password }) {
       await session.auth.confirmPassword(password);
-      const { urls } = await call('listOwnMedia', {});
-      await pLimit(8).map(urls, url => mediaStore?.remove(url));
+      await removeFiles({});
       await call('deleteAccount', {});
       await session.signOut('everything', ACCOUNT_DELETED);
     },
