@@ -63,7 +63,7 @@ function isNewId(id, suffix) {
 
 // Rules count UTF-16 units. This admits `limit` long emoji and refuses one plain letter more.
 function fits(text, limit) {
-  return text.size() <= limit * 16 && text.replace('[^ -~]', '').size() <= limit;
+  return text.size() <= limit * 16 && text.replace('[^[:ascii:]]', '').size() <= limit;
 }
 
 function isFilled(text, limit) {

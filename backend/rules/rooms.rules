@@ -32,18 +32,20 @@ match /rooms/{roomId} {
   }
 
   match /signals/{id} {
-    function linksSeats(signal, seats) {
+    function linksSeats(signal, room) {
       return signal.from == me()
+        && signal.to != me()
+        && room.speakerIds.hasAny([me(), signal.to])
         && id == me() + '_' + signal.to
         && maySee(signal.to)
-        && signal.fromSeat == seats[me()]
-        && signal.toSeat == seats[signal.to];
+        && signal.fromSeat == room.seats[me()]
+        && signal.toSeat == room.seats[signal.to];
     }
 
     allow read: if isSelf(resource.data.to) && isSeated();
     allow create, update: if isSeated()
       && hasExactly('from to fromSeat toSeat epoch kind sdp at')
-      && linksSeats(incoming(), stored('rooms', roomId).seats)
+      && linksSeats(incoming(), stored('rooms', roomId))
       && incoming().epoch is int
       && incoming().kind in ['offer', 'answer', 'retry']
       && incoming().sdp is string

@@ -20,6 +20,7 @@ export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
+  .max(limits.email, `Use at most ${limits.email} characters.`)
   .email('Enter an email address like name@example.com.');
 
 export const newPasswordSchema = z

@@ -1,8 +1,8 @@
 import { limits } from './limits';
-import { foldForSearch, searchTerms } from './search';
+import { searchKey, searchTerms } from './search';
 
 const finds = (query, name) =>
-  searchTerms('night_owl', name).includes(foldForSearch(query));
+  searchTerms('night_owl', name).includes(searchKey(query));
 
 test.each([
   ['jose', 'José Núñez'],
@@ -25,6 +25,7 @@ test.each([
   ['김', '김민준'],
   ['محمد', 'مُحَمَّد'],
   ['احمد', 'أحمد'],
+  ['김민준'.repeat(10), '김민준'.repeat(10)],
   ['bob', 'Robert (Bob) Lee'],
   ['bob', 'Robert “Bob” Lee'],
 ])('“%s” finds %s', (query, name) => {
@@ -38,6 +39,13 @@ test.each(['', '@', 'ose', 'josef'])('“%s” does not find José', query => {
 test.each([
   ['one-letter words', 'abcdefghijklmnopqrstuvwxy'.split('').join(' ')],
   ['a sign that unfolds into four words', 'ﷺ'.repeat(limits.displayName)],
+  [
+    'such signs, each with another mark',
+    Array.from(
+      { length: limits.displayName },
+      (_, index) => `ﷺ${String.fromCodePoint(0x1dc0 + index)}`,
+    ).join(''),
+  ],
 ])('a name of %s has a bounded number of terms', (_, name) => {
   expect(searchTerms('a_b_c_d_e_f_g_h_i_j', name).length).toBeLessThan(2000);
 });

@@ -14,15 +14,19 @@ export function foldForSearch(text: string): string {
     .trim();
 }
 
+/** Cut after folding, which can turn one character into several words. */
+export const searchKey = (text: string) =>
+  Array.from(foldForSearch(text)).slice(0, limits.searchQuery).join('').trim();
+
 function prefixes(phrase: string): string[] {
-  const characters = Array.from(phrase).slice(0, limits.searchQuery);
+  const characters = Array.from(phrase);
   return characters.map((_, end) => characters.slice(0, end + 1).join(''));
 }
 
 /** Every folded query that should find a member: the start of any word of their name or handle. */
 export function searchTerms(handle: string, displayName: string): string[] {
   const phrases = [handle, displayName].flatMap(name => {
-    const words = foldForSearch(name).split(' ');
+    const words = searchKey(name).split(' ');
     return words.map((_, first) =>
       [...words.slice(first), ...words.slice(0, first)].join(' '),
     );

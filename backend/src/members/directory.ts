@@ -1,8 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { limits } from '@porchlight/domain/limits';
 import { handleSchema, type Member } from '@porchlight/domain/members';
-import { foldForSearch, searchTerms } from '@porchlight/domain/search';
-import { firstCharacters } from '@porchlight/domain/text';
+import { searchKey, searchTerms } from '@porchlight/domain/search';
 import { discardMedia } from '../media/discards';
 import { callable } from '../platform/callable';
 import { applyEffects } from '../platform/effects';
@@ -36,12 +34,8 @@ export const onMember = onChange<Member>(
           isListed(member) && {
             path: `directory/${id}`,
             fields: {
-              name: foldForSearch(member.displayName),
-              terms: searchTerms(
-                member.handle,
-                // The rules cannot count characters exactly, and the terms of a longer name would not fit.
-                firstCharacters(member.displayName, limits.displayName),
-              ),
+              name: searchKey(member.displayName),
+              terms: searchTerms(member.handle, member.displayName),
             },
           },
         ],
@@ -64,7 +58,7 @@ export const searchMembers = callable(
       handle ? holderOf(handle).then(ifListed) : [],
       db
         .collection('directory')
-        .where('terms', 'array-contains', foldForSearch(query))
+        .where('terms', 'array-contains', searchKey(query))
         .orderBy('name')
         .select()
         .limit(RESULTS)

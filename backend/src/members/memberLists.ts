@@ -1,4 +1,9 @@
-import { FieldPath, Timestamp } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  Timestamp,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 import type { Member } from '@porchlight/domain/members';
 import type { Post } from '@porchlight/domain/posts';
 import { whyHidden } from '@porchlight/domain/visibility';
@@ -42,6 +47,25 @@ const lists = {
   },
 };
 
+/** Reads on past those that are left out, since a cursor that stopped at one would name them. */
+async function firstMatches(
+  query: Query,
+  isShown: (mark: QueryDocumentSnapshot) => boolean,
+  count: number,
+): Promise<QueryDocumentSnapshot[]> {
+  const { docs } = await query.limit(count).get();
+  const shown = docs.filter(isShown);
+  return docs.length < count || shown.length === count
+    ? shown
+    : shown.concat(
+        await firstMatches(
+          query.startAfter(docs.at(-1)),
+          isShown,
+          count - shown.length,
+        ),
+      );
+}
+
 /** Rules cannot leave one member out of a list, and a blocked member must not learn where the other is going. */
 export const listMembers = callable(
   'listMembers',
@@ -50,21 +74,21 @@ export const listMembers = callable(
     const { collection, of, listed, sees } = lists[list];
     const query = matching(collection, of, id)
       .orderBy('createdAt', 'desc')
-      .orderBy(FieldPath.documentId(), 'desc')
-      .limit(PAGE_SIZE + hidden.length);
-    const [allowed, { docs }] = await Promise.all([
+      .orderBy(FieldPath.documentId(), 'desc');
+    const [allowed, marks] = await Promise.all([
       sees(id, hidden),
-      (after
-        ? query.startAfter(
-            new Timestamp(after.seconds, after.nanoseconds),
-            after.id,
-          )
-        : query
-      ).get(),
+      firstMatches(
+        after
+          ? query.startAfter(
+              new Timestamp(after.seconds, after.nanoseconds),
+              after.id,
+            )
+          : query,
+        mark => !hidden.includes(mark.get(listed)),
+        PAGE_SIZE,
+      ),
     ]);
-    const page = docs
-      .filter(mark => allowed && !hidden.includes(mark.get(listed)))
-      .slice(0, PAGE_SIZE);
+    const page = allowed ? marks : [];
     const last = page[PAGE_SIZE - 1];
     const { seconds, nanoseconds } = last?.get('createdAt') ?? {};
     return {

@@ -52,10 +52,14 @@ export async function notificationOf({
   };
 }
 
-/** For news that stands by itself, from within the transaction that causes it. */
-export async function notify(tx: Transaction, news: News) {
+/**
+ * For news that stands by itself, from within the transaction that causes it.
+ * It replaces a notification of the same cause from before `changedAt`.
+ */
+export async function notify(tx: Transaction, news: News, changedAt = 0) {
   const notification = await notificationOf(news);
-  if (notification && !(await read(notification.path))) {
+  const earlier = notification && (await read<Notification>(notification.path));
+  if (notification && (!earlier || earlier.createdAt < changedAt)) {
     const { path, initial, fields } = notification;
     tx.set(db.doc(path), { ...initial, ...fields });
   }

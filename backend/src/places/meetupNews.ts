@@ -10,19 +10,24 @@ export async function tellThoseGoing(before: Post, after?: Post) {
   if (!meetup || before.meetup?.cancelled || meetup.startsAt < Date.now()) {
     return;
   }
+  const type =
+    after && !meetup.cancelled ? 'meetup_changed' : 'meetup_cancelled';
   await inPages(matching('rsvps', 'postId', before.id), (answers, tx) =>
     Promise.all(
       answers.map(answer =>
-        notify(tx, {
-          cause: `meetups/${before.id}/${after?.editedAt}`,
-          type:
-            after && !meetup.cancelled ? 'meetup_changed' : 'meetup_cancelled',
-          userId: ownerOf(answer.id),
-          actorId: before.authorId,
-          targetId: before.id,
-          detail: before.status === 'visible' ? before.title : '',
-          createdAt: Date.now(),
-        }),
+        notify(
+          tx,
+          {
+            cause: `meetups/${before.id}/${type}`,
+            type,
+            userId: ownerOf(answer.id),
+            actorId: before.authorId,
+            targetId: before.id,
+            detail: before.status === 'visible' ? before.title : '',
+            createdAt: Date.now(),
+          },
+          after?.editedAt ?? 0,
+        ),
       ),
     ),
   );

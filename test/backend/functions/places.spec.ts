@@ -115,3 +115,26 @@ test('when a moderator removes a meetup, those going hear that it is off', async
   await triggers.settle();
   expect(await newsTypesFor(ben)).toEqual(['meetup_cancelled']);
 });
+
+test('a meetup that is moved again renews its one notification', async ({
+  ada,
+  ben,
+  triggers,
+}) => {
+  const id = await ada.write(writes.meetup(ada, meetup));
+  await ben.rsvp(id);
+  await triggers.settle();
+  for (const days of [1, 2]) {
+    await ada.write(
+      writes.editMeetup(id, {
+        ...meetup,
+        startsAt: meetup.startsAt + days * DAY,
+      }),
+    );
+    await triggers.settle();
+    expect(await newsFor(ben)).toMatchObject([{ read: false }]);
+    await ben.write(writes.readNotifications());
+    await triggers.settle();
+    expect(await newsFor(ben)).toMatchObject([{ read: true }]);
+  }
+});

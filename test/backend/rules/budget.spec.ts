@@ -37,6 +37,16 @@ test('a repeated commit does not bring back what was deleted since', async ({
   expect(await all('posts')).toEqual([]);
 });
 
+test('a write goes through after another phone has spent from the budget', async ({
+  ada,
+}) => {
+  const budget = `budgets/${ada.id}`;
+  await ada.phone.write(writes.post(ada));
+  await patch(budget, { count: 7 });
+  expect(await ada.phone.write(writes.post(ada))).toBe('sent');
+  expect(await stored(budget)).toMatchObject({ count: 8 });
+});
+
 test('a changed app cannot get round the budget', async ({ ada, ben }) => {
   const path = `budgets/${ada.id}`;
   const now = sdk.serverTimestamp();

@@ -112,6 +112,7 @@ test('each text takes its limit in emoji, and not one letter more', async ({
     };
     const tooLong = {
       [`${name} of letters`]: 'a'.repeat(limit + 1),
+      [`${name} of line breaks`]: `a${'\n'.repeat(limit)}a`,
       [`${name} of accents`]: `a${'\u0301'.repeat(limit * 16)}`,
     };
     const send = async text => ada.phone.write(await writeOf(text));
@@ -122,6 +123,6 @@ test('each text takes its limit in emoji, and not one letter more', async ({
     const inApp = [fitting, tooLong]
       .flatMap(Object.values)
       .map(text => fitsLimit(text, limit));
-    expect(inApp, name).toEqual([true, true, false, false]);
+    expect(inApp, name).toEqual([true, true, false, false, false]);
   }
 });

@@ -57,12 +57,12 @@ test('a signal links two present seats and has a size limit', async ({
   ben,
   cleo,
   mod,
+  join,
 }) => {
-  const channel = roomChannel(
-    ben.phone,
-    await openRoom(ada, ben, cleo),
-    ben.id,
-  );
+  const eve = await join('Eve');
+  const roomId = await openRoom(ada, ben, cleo, eve);
+  const channel = roomChannel(ben.phone, roomId, ben.id);
+  await patch(`rooms/${roomId}`, { speakerIds: [ada.id, cleo.id] });
   await patch(`access/${ben.id}`, { hidden: [cleo.id] });
   const signal = fields => channel.signal({ ...offer(ben, ada), ...fields });
   await expectRules({
@@ -75,6 +75,8 @@ test('a signal links two present seats and has a size limit', async ({
           'an old seat': { fromSeat: 'old' },
           'their old seat': { toSeat: 'old' },
           'to an outsider': { to: mod.id },
+          'to oneself': { to: ben.id },
+          'between listeners': { to: eve.id },
           'across a block': { to: cleo.id },
           'from another': { from: cleo.id },
           kind: { kind: 'shout' },

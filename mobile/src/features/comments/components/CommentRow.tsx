@@ -76,7 +76,7 @@ function ShownComment({
           onPress={openMenu}
         />
       </View>
-      <RichText text={text} />
+      <RichText text={text} folds />
       <DeliveryOf act={unsent ? 'comment' : 'editComment'} id={id} />
     </View>
   );

@@ -84,7 +84,7 @@ export function ProfileHeader({ member }: { member: Member }) {
       </View>
       {member.bio ? (
         <View style={styles.bio}>
-          <RichText text={member.bio} />
+          <RichText text={member.bio} folds />
         </View>
       ) : null}
       <View style={[arrange.wrap, styles.wide]}>

@@ -1,6 +1,8 @@
+import { limits } from '@porchlight/domain/limits';
 import { useOverlays } from '../../../components/overlays';
 import { useRuntime } from '../../../store/hooks';
 import { selectMember } from '../../../store/overlay';
+import { selectHidden } from '../../../store/selectors';
 
 /** Asks, then blocks. `lead` opens the question's text. */
 export function useBlock() {
@@ -8,6 +10,11 @@ export function useBlock() {
   const { confirm, tell } = useOverlays();
 
   return async (memberId: string, lead = '') => {
+    if (selectHidden(store.getState()).length >= limits.blocks) {
+      return tell(
+        `You’ve reached the limit of ${limits.blocks.toLocaleString('en')} blocks. Unblock someone in Settings first.`,
+      );
+    }
     const name =
       selectMember(store.getState(), memberId)?.displayName ?? 'this member';
     const sure = await confirm({
