@@ -11,6 +11,15 @@ import type { Change } from './writes';
 
 export type Outcome = 'sent' | 'refused' | 'overBudget';
 
+/** Each member's count of writes after this phone's latest. The rules deny a step from any other count. */
+const lastSpent = new Map<string, number>();
+
+function rethrowFault(error: unknown) {
+  if (!isDenial(error)) {
+    throw error;
+  }
+}
+
 /**
  * Makes one change exactly once, however often it is called with the same receipt.
  * It rejects on a passing fault. A plain write would not do: offline it waits in memory
@@ -58,30 +67,44 @@ export async function commit(
     } else {
       tx.delete(target);
     }
+    return step.count;
+  }
+
+  // With the count known, there is nothing to read first. A denial is then looked into below.
+  const guess = lastSpent.get(me);
+  lastSpent.delete(me);
+  if (guess && guess < limits.writeBudget) {
+    try {
+      lastSpent.set(me, await once(async tx => write(tx, guess)));
+      return 'sent';
+    } catch (error) {
+      rethrowFault(error);
+    }
   }
 
   let spentBefore: number | undefined;
   const wasUsedUp = () => (spentBefore ?? 0) >= limits.writeBudget;
   try {
-    const sent = await once(async tx => {
+    const spentAfter = await once(async tx => {
       const seen = await look(tx);
       spentBefore = seen.spent;
       if (seen.sent) {
-        return true;
+        return seen.spent ?? 0;
       }
       if (wasUsedUp()) {
         // Renewed by itself, so that a denial can only mean that it is too early.
         tx.update(budgetRef, { count: 0, windowStart: serverTimestamp() });
-        return false;
+        return null;
       }
-      write(tx, seen.spent);
-      return true;
+      return write(tx, seen.spent);
     });
-    return sent ? 'sent' : commit(firebase, me, receipt, change);
-  } catch (error) {
-    if (!isDenial(error)) {
-      throw error;
+    if (spentAfter === null) {
+      return commit(firebase, me, receipt, change);
     }
+    lastSpent.set(me, spentAfter);
+    return 'sent';
+  } catch (error) {
+    rethrowFault(error);
     // Rules give no reason. Losing a race with an earlier try or another phone is denied too.
     const seen = await once(look);
     if (seen.sent) {
