@@ -4,8 +4,9 @@ import {
   type LegendListRef,
 } from '@legendapp/list/react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import {
-  useEffect,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -20,6 +21,8 @@ import { sizes, space } from '../theme/tokens';
 import { Hint } from './Hint';
 import { LoadingShapes, type LoadingShape } from './LoadingShapes';
 import { PillButton } from './PillButton';
+import { rowByRow } from './Recovery';
+import { ROWS_THAT_SCROLL, useFilledScreen } from './useFilledScreen';
 
 export type Paging = {
   status: 'loading' | 'ready' | 'failed';
@@ -40,18 +43,6 @@ export type PagedListProps<Item> = Omit<
   empty: ReactElement;
   header?: ReactNode;
 };
-
-const ROWS_THAT_SCROLL = 10;
-
-/** Whole pages can be hidden from a viewer, and a short list never scrolls to ask for more. */
-function useFilledScreen(rows: number, paging: Paging) {
-  const { status, hasMore, loadMore } = paging;
-  useEffect(() => {
-    if (status === 'ready' && hasMore && rows < ROWS_THAT_SCROLL) {
-      loadMore?.();
-    }
-  }, [status, hasMore, loadMore, rows]);
-}
 
 export function WithoutRows({
   paging,
@@ -98,11 +89,13 @@ export function PagedList<Item>({
   shape,
   empty,
   header,
+  renderItem,
   ...list
 }: PagedListProps<Item>) {
   const { PullToRefresh } = useDevice();
   const [refreshing, setRefreshing] = useState(false);
-  useFilledScreen(list.data.length, paging);
+  const gaveUp = useFilledScreen(list.data.length, paging);
+  const renderRow = useMemo(() => rowByRow(renderItem), [renderItem]);
 
   async function refresh() {
     setRefreshing(true);
@@ -119,13 +112,23 @@ export function PagedList<Item>({
       onEndReachedThreshold={0.3}
       refreshControl={control}
       ListEmptyComponent={
-        <WithoutRows paging={paging} shape={shape} empty={empty} />
+        gaveUp ? (
+          <Hint
+            icon={EyeOff}
+            title="Nothing to show yet"
+            text="The latest ones are hidden or gone. There may be more before them."
+            action={{ label: 'Load more', onPress: () => paging.loadMore?.() }}
+          />
+        ) : (
+          <WithoutRows paging={paging} shape={shape} empty={empty} />
+        )
       }
       ListFooterComponent={
         list.data.length > 0 ? <MoreRows paging={paging} /> : null
       }
       style={arrange.fill}
       {...list}
+      renderItem={renderRow}
       ListHeaderComponent={<View>{header}</View>}
     />
   );

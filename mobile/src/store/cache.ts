@@ -70,6 +70,12 @@ export const cache = createSlice({
         delete state.lists[key];
       }
     },
+    compacted(
+      state,
+      { payload }: PayloadAction<Pick<CacheState, 'rows' | 'lists'>>,
+    ) {
+      Object.assign(state, payload);
+    },
     authorDropped(
       state,
       { payload }: PayloadAction<{ key: string; authorId: string }>,

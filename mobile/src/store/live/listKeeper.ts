@@ -13,6 +13,9 @@ const NOTHING: Listing = { entries: [], complete: false };
 export function listKeeper(store: MemberStore, source: ListSource) {
   const { key, table, cached = false } = source;
   const listing = () => store.getState().cache.lists[key] ?? NOTHING;
+  const asStored = (next: Listing) => ({
+    [key]: { ...next, cached, receivedAt: Date.now() },
+  });
 
   function entryOf({ id, [source.orderBy]: order }: PlainDocument): Entry {
     return {
@@ -44,7 +47,7 @@ export function listKeeper(store: MemberStore, source: ListSource) {
     store.dispatch(
       cache.actions.received({
         rows: table && storedRows(table, ids, documents),
-        lists: { [key]: { ...merged, cached, receivedAt: Date.now() } },
+        lists: asStored(merged),
         doubted: listing().entries.flatMap(({ id, paths }) =>
           listed.has(id) ? [] : paths.slice(0, 1),
         ),
@@ -68,6 +71,21 @@ export function listKeeper(store: MemberStore, source: ListSource) {
       : NOTHING;
   }
 
+  function dropBelow(last: Entry) {
+    const { entries } = listing();
+    store.dispatch(
+      cache.actions.received({
+        lists: asStored({
+          entries: entries.slice(
+            0,
+            entries.findIndex(({ id }) => id === last.id) + 1,
+          ),
+          complete: false,
+        }),
+      }),
+    );
+  }
+
   function storeDenial() {
     store.dispatch(
       cache.actions.received({
@@ -84,5 +102,5 @@ export function listKeeper(store: MemberStore, source: ListSource) {
     );
   }
 
-  return { listing, firstPage, stillUseful, storePage, storeDenial };
+  return { listing, firstPage, stillUseful, storePage, dropBelow, storeDenial };
 }

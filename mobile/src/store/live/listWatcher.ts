@@ -1,4 +1,5 @@
 import type { ListSource } from '../../api/sources';
+import { createCompaction } from './compactCache';
 import { openLiveList, type ListContext } from './liveList';
 
 /** One live list for each source, shared by the views that show it. */
@@ -7,6 +8,7 @@ export function createListWatcher(context: ListContext) {
     string,
     ReturnType<typeof openLiveList> & { source: ListSource; views: number }
   >();
+  const compact = createCompaction(context.store, context.rows.pathsInUse);
 
   return {
     find: (key: string) => open.get(key),
@@ -25,6 +27,7 @@ export function createListWatcher(context: ListContext) {
         if (list.views === 0) {
           open.delete(source.key);
           list.close();
+          compact([...open.keys()]);
         }
       };
     },

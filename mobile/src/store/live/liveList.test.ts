@@ -57,6 +57,7 @@ describe('against a model', () => {
   const steps = fc.array(
     fc.oneof(
       fc.record({ add: fc.integer({ min: 1, max: 9 }) }),
+      fc.constant({ add: 30 }),
       fc.record({ bump: fc.nat(50) }),
       fc.record({ remove: fc.nat(50) }),
       fc.constantFrom('answer', 'answerOnce', 'loadMore'),
@@ -209,6 +210,20 @@ test('a late first page keeps what is being read, and what lies between is fille
   server.put('stubs', ...all);
   await server.answer();
 
+  expect(view.ids()).toEqual(newestFirst(all));
+});
+
+test('after a long absence only a few pages are read unasked, and scrolling brings the rest', async () => {
+  const all = range(1, 150).map(stub);
+  server.put('stubs', ...all.slice(0, 6));
+  const view = openList(await restartAfterReading(stubs()), stubs());
+  await pass(LONG_WAIT);
+
+  server.put('stubs', ...all);
+  await server.answer();
+  expect(view.ids()).toEqual(newestFirst(all).slice(0, 24));
+
+  await view.scrollToEnd();
   expect(view.ids()).toEqual(newestFirst(all));
 });
 

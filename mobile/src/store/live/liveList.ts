@@ -9,6 +9,8 @@ import type { RowWatcher } from './rowWatcher';
 
 // The first page and the latest few stay live, however far one scrolls.
 const LIVE_PAGES = 4;
+// A wider gap is not filled in. What lies below it is dropped, and read again by scrolling.
+const GAP_PAGES = 5;
 
 export type ListContext = {
   store: MemberStore;
@@ -23,12 +25,18 @@ export function openLiveList(
 ) {
   const { key, table } = source;
   const pageClosers: (() => void)[] = [];
-  const { listing, firstPage, stillUseful, storePage, storeDenial } =
+  const { listing, firstPage, stillUseful, storePage, dropBelow, storeDenial } =
     listKeeper(store, source);
   const setPaging = (waiting: boolean) =>
     store.dispatch(cache.actions.received({ paging: { [key]: waiting } }));
 
-  function openPage(after: Entry | undefined, onFirstAnswer?: () => void) {
+  function openPage(
+    after: Entry | undefined,
+    {
+      onFirstAnswer,
+      gapPages = 0,
+    }: { onFirstAnswer?(): void; gapPages?: number } = {},
+  ) {
     const openedAt = Date.now();
     let answered = false;
     const retainNeeds = (ids: string[]) =>
@@ -66,8 +74,10 @@ export function openLiveList(
           !answered,
         );
         hold(documents.map(({ id }) => id));
-        if (gapAfter) {
-          openPage(gapAfter);
+        if (gapAfter && gapPages < GAP_PAGES) {
+          openPage(gapAfter, { gapPages: gapPages + 1 });
+        } else if (gapAfter) {
+          dropBelow(gapAfter);
         }
       },
       () => {
@@ -97,7 +107,7 @@ export function openLiveList(
         !store.getState().cache.paging[key]
       ) {
         setPaging(true);
-        openPage(entries.at(-1), () => setPaging(false));
+        openPage(entries.at(-1), { onFirstAnswer: () => setPaging(false) });
       }
     },
 
@@ -105,7 +115,9 @@ export function openLiveList(
     refresh() {
       closePages();
       return pTimeout(
-        new Promise<void>(resolve => openPage(undefined, resolve)),
+        new Promise<void>(resolve =>
+          openPage(undefined, { onFirstAnswer: resolve }),
+        ),
         {
           milliseconds: SLOW_AFTER_MS,
           message: false,

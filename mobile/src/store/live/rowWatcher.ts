@@ -140,6 +140,10 @@ export function createRowWatcher(
     cover,
     review,
     restart,
+    pathsInUse: () => [
+      ...covered.keys(),
+      ...[...demand].flatMap(([table, ids]) => [...ids.keys()].map(table.path)),
+    ],
     retain(refs: RowRef[]) {
       changeDemand(refs, 1);
       return () => changeDemand(refs, -1);

@@ -26,7 +26,9 @@ export function syncPlaces(
 
   function readAfter(cursor?: Cursor) {
     stop = keepListening(pageOf(source, cursor), documents => {
-      const last = documents.at(-1);
+      // A malformed time sorts after all real ones, and cannot serve as a cursor.
+      const dated = documents.filter(each => Number.isFinite(each.updatedAt));
+      const last = dated.at(-1);
       const upTo = last && { id: last.id, order: Number(last.updatedAt) };
       if (upTo) {
         store.dispatch(
@@ -40,7 +42,7 @@ export function syncPlaces(
           }),
         );
       }
-      if (documents.length === source.pageSize) {
+      if (dated.length === source.pageSize) {
         stop();
         readAfter(upTo);
       } else {

@@ -26,7 +26,7 @@ function rank([key, list]: [string, StoredList]) {
 }
 
 /** Keeps the top of the feed and the inbox, then of the latest lists, then the latest loose rows. */
-function trimCache(state: CacheState): CacheState {
+export function trimCache(state: CacheState): CacheState {
   const kept: CacheState = { ...state, rows: {}, lists: {}, paging: {} };
   let room = BUDGET_BYTES;
 

@@ -10,6 +10,7 @@ import {
   WithoutRows,
   type Paging,
 } from '../../../components/PagedList';
+import { rowByRow } from '../../../components/Recovery';
 import { useMe } from '../../../store/hooks';
 import { arrange } from '../../../theme/arrange';
 import { space } from '../../../theme/tokens';
@@ -21,7 +22,7 @@ import { Bubble } from './Bubble';
 const NEAR_END = 0.3;
 
 const keyOf = ({ id }: Line) => id;
-const renderLine = ({ item }: { item: Line }) => <Bubble {...item} />;
+const renderLine = rowByRow(({ item }: { item: Line }) => <Bubble {...item} />);
 
 const isNearEnd = ({
   contentSize,
