@@ -85,6 +85,8 @@ export async function startEmulators({
         FUNCTIONS_EMULATOR_PARALLEL: '4',
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
         TMPDIR: path.join(folder, 'tmp'),
+        // A busy Firestore emulator would finish its queue after an interrupt, and outlive the CLI.
+        JDK_JAVA_OPTIONS: '-Xrs',
       },
       // Apart from the terminal, so that it gets one interrupt: a second would skip its export.
       detached: true,
