@@ -3,10 +3,13 @@ import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import {
   disableNetwork,
   enableNetwork,
-  getFirestore,
+  initializeFirestore,
+  memoryLocalCache,
+  memoryLruGarbageCollector,
   type Firestore,
 } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
+import { MEGABYTE } from '@porchlight/domain/limits';
 
 export type Firebase = { auth: Auth; db: Firestore; functions: Functions };
 
@@ -17,7 +20,14 @@ export function connectFirebase(
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
-    db: getFirestore(app),
+    db: initializeFirestore(app, {
+      // Each new query scans the SDK's own cache, which would otherwise grow to 40 MB.
+      localCache: memoryLocalCache({
+        garbageCollector: memoryLruGarbageCollector({
+          cacheSizeBytes: MEGABYTE,
+        }),
+      }),
+    }),
     functions: getFunctions(app),
   };
 }

@@ -56,13 +56,18 @@ export const selectHidden = createSelector(
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
+/** For an id from a list, which has already left out hidden members. */
+export const rowIn = <Row>(
+  rows: State['cache']['rows'],
+  table: Table<Row>,
+  id: string,
+) => rows[table.path(id)]?.value as Row | null | undefined;
+
 /** Undefined until it is known; null if it is missing or hidden from this member. */
-export function selectRow<Row>(state: State, table: Table<Row>, id: string) {
-  const path = table.path(id);
-  return !table.ignoresBlocks && namesAnyOf(path, selectHidden(state))
+export const selectRow = <Row>(state: State, table: Table<Row>, id: string) =>
+  !table.ignoresBlocks && namesAnyOf(table.path(id), selectHidden(state))
     ? null
-    : (state.cache.rows[path]?.value as Row | null | undefined);
-}
+    : rowIn(state.cache.rows, table, id);
 
 export const selectIsModerator = (state: State) =>
   state.account.access?.role === 'moderator';

@@ -1,29 +1,42 @@
+import { createSelector } from '@reduxjs/toolkit';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { postTable } from '../../../api/posts';
 import { ListRow } from '../../../components/ListRow';
 import { useStored } from '../../../store/hooks';
-import { selectRow } from '../../../store/selectors';
+import { rowIn } from '../../../store/selectors';
+import type { State } from '../../../store/state';
 import { arrange } from '../../../theme/arrange';
 import { colors, radii, space } from '../../../theme/tokens';
 import { clockLength, counted } from '../../../utils/wording';
 import { trackOf } from '../../posts/lib/kinds';
 import { usePlayback } from '../../voice/lib/playback';
 
+// Memoised, or each keystroke anywhere would walk the whole feed.
+const selectUnheard = createSelector(
+  [
+    (_: State, postIds: string[]) => postIds,
+    (state: State) => state.cache.rows,
+    (state: State) => state.habits.heardPostIds,
+    (state: State) => state.me,
+  ],
+  (postIds, rows, heardIds, me) =>
+    postIds
+      .flatMap(id => rowIn(rows, postTable, id) ?? [])
+      .filter(
+        ({ id, kind, authorId }) =>
+          kind === 'voice_bulletin' &&
+          authorId !== me &&
+          !heardIds.includes(id),
+      ),
+);
+
 /** Plays the feed's unheard bulletins, oldest first. */
 export function CatchUp({ postIds }: { postIds: string[] }) {
   const { play } = usePlayback();
   const unheard = useStored(
-    state =>
-      postIds
-        .flatMap(id => selectRow(state, postTable, id) ?? [])
-        .filter(
-          ({ id, kind, authorId }) =>
-            kind === 'voice_bulletin' &&
-            authorId !== state.me &&
-            !state.habits.heardPostIds.includes(id),
-        ),
+    state => selectUnheard(state, postIds),
     shallowEqual,
   );
   const seconds = unheard.reduce(
