@@ -1,3 +1,5 @@
+import { bookmarkIdOf } from '@porchlight/domain/ids';
+import { limits } from '@porchlight/domain/limits';
 import { db } from '../../backend/src/platform/firestore';
 import {
   member,
@@ -6,6 +8,7 @@ import {
   stored,
   storedWhere,
   unique,
+  untilStored,
 } from '../support/community';
 import { expect, test } from '../support/fixtures';
 
@@ -86,6 +89,48 @@ test('the feed pages, holds its place when posts arrive, and refreshes on a pull
     });
   }
   await expect(phone.card('And another')).toBeInViewport({ ratio: 1 });
+});
+
+test('a new follower scrolls past the posts that the follow brought in, down to the very first', async ({
+  phoneOf,
+}) => {
+  const [ada, ben] = await members('Ada', 'Ben');
+  const count = limits.postsPerBackfill + 5;
+  for (let index = 0; index < count; index++) {
+    await ada.post(`Note ${index}.`);
+  }
+  await ben.follow(ada.id);
+  await untilStored(`users/${ben.id}/timeline/${bookmarkIdOf(ada.id)}`);
+  const phone = await phoneOf(ben);
+
+  const seen = new Set();
+  await phone.page.mouse.move(200, 400);
+  await expect(async () => {
+    for (const text of await phone.text(/^Note \d+\.$/).allTextContents()) {
+      seen.add(text);
+    }
+    await phone.page.mouse.wheel(0, seen.size > 0 ? 300 : 0);
+    expect(seen.size).toBe(count);
+  }).toPass({ intervals: [150] });
+});
+
+test('a feed that begins with pages of hidden posts stops reading, and goes on when asked', async ({
+  phoneOf,
+}) => {
+  const [ada, ben] = await members('Ada', 'Ben');
+  await postsFor(ben, ada, 'Before the spam');
+  const spam = db.batch();
+  for (let index = 0; index < 130; index++) {
+    spam.set(db.doc(`users/${ben.id}/timeline/spammer_${index}`), {
+      createdAt: new Date(),
+    });
+  }
+  await spam.commit();
+  const phone = await phoneOf(ben);
+
+  await expect(phone.heading('Nothing to show yet')).toBeVisible();
+  await phone.tap('Load more');
+  await expect(phone.card('Before the spam')).toBeVisible();
 });
 
 test('a discussion takes comments, replies, mentions, edits and deletions', async ({

@@ -1,4 +1,5 @@
-import { auth } from '../../backend/src/platform/firestore';
+import { limits } from '@porchlight/domain/limits';
+import { auth, db } from '../../backend/src/platform/firestore';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import {
   aPhoto,
@@ -124,6 +125,29 @@ test('three reports put a profile under review until a moderator dismisses them'
   await mods.tap('Make invite codes');
   await mods.tap('Make codes');
   await expect(mods.sheet).toContainText(/(\w{8}\s+){9}\w{8}/);
+
+  // Breaks the browser's share sheet.
+  await mods.page.evaluate(() => delete HTMLDialogElement.prototype.showModal);
+  mods.expectErrors(/showModal/);
+  await mods.tap('Share all');
+  await expect(mods.sheet).toContainText('Something went wrong');
+});
+
+test('a block past the limit is refused at once, with the limit', async ({
+  phoneOf,
+}) => {
+  const [ada, ben] = await members('Ada', 'Ben');
+  await postsFor(ada, ben, 'Ben writes');
+  await db.doc(`access/${ada.id}`).update({
+    hidden: Array.from({ length: limits.blocks }, (_, index) => `gone${index}`),
+  });
+  const adas = await phoneOf(ada);
+
+  await adas.tap('Post options');
+  await adas.tap(/^Block/);
+
+  await expect(adas.text('the limit of 1,000 blocks')).toBeVisible();
+  await expect(adas.card('Ben writes')).toBeVisible();
 });
 
 test('a block works both ways at once, and is undone in Settings', async ({

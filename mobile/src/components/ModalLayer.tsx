@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ModalToastContext } from './overlays';
 
 type ModalLayerProps = { label: string; onClose(): void; children: ReactNode };
 
@@ -16,6 +17,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
     >
       <GestureHandlerRootView onAccessibilityEscape={onClose}>
         {children}
+        {use(ModalToastContext)}
       </GestureHandlerRootView>
     </Modal>
   );

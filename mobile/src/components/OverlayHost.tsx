@@ -4,7 +4,12 @@ import { randomId } from '@porchlight/domain/ids';
 import { explain } from '../utils/errors';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ListRow } from './ListRow';
-import { CoveredContext, OverlaysContext, type Overlays } from './overlays';
+import {
+  CoveredContext,
+  ModalToastContext,
+  OverlaysContext,
+  type Overlays,
+} from './overlays';
 import { Sheet } from './Sheet';
 import { Toast } from './Toast';
 
@@ -15,17 +20,21 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const [modal, setModal] = useState<ReactNode>(null);
   const [toast, setToast] = useState<ReactNode>(null);
 
+  const [toastIsOnModal, setToastIsOnModal] = useState(false);
+
   const overlays = useMemo<Overlays>(() => {
     let isOpen = false;
     const close = () => {
       isOpen = false;
       setModal(null);
+      setToastIsOnModal(false);
     };
     const closeFully = () => {
       close();
       return new Promise<void>(resolve => setTimeout(resolve, MODAL_EXIT_MS));
     };
-    const tell: Overlays['tell'] = (text, action) =>
+    const tell: Overlays['tell'] = (text, action) => {
+      setToastIsOnModal(isOpen);
       setToast(
         <Toast
           key={randomId()}
@@ -34,6 +43,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           onDismiss={() => setToast(null)}
         />,
       );
+    };
     const tellFailure = (error: unknown) => tell(explain(error));
     const present: Overlays['present'] = render => {
       Keyboard.dismiss();
@@ -84,8 +94,10 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <OverlaysContext value={overlays}>
       <CoveredContext value={modal !== null}>{children}</CoveredContext>
-      {modal}
-      {toast}
+      <ModalToastContext value={toastIsOnModal && toast}>
+        {modal}
+      </ModalToastContext>
+      {!toastIsOnModal && toast}
     </OverlaysContext>
   );
 }

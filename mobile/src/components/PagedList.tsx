@@ -116,7 +116,7 @@ export function PagedList<Item>({
           <Hint
             icon={EyeOff}
             title="Nothing to show yet"
-            text="The latest ones are hidden or gone. There may be more before them."
+            text="Everything so far is hidden or gone. There may be more further on."
             action={{ label: 'Load more', onPress: () => paging.loadMore?.() }}
           />
         ) : (

@@ -35,3 +35,6 @@ export const [OverlaysContext, useOverlays] =
 
 /** True while a sheet or a dialog lies over the screen. */
 export const CoveredContext = createContext(false);
+
+/** A message told while a modal is open. Outside the modal it would be covered. */
+export const ModalToastContext = createContext<ReactNode>(null);
