@@ -11,6 +11,10 @@ Object.assign(process.env, settings);
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   cacheVersion: JSON.stringify([settings, process.env.PORCHLIGHT_DEV_HOST]),
   watchFolders: [repository],
+  // Without `module`, the form resolver requires a second copy of react-hook-form.
+  resolver: {
+    resolverMainFields: ['react-native', 'browser', 'module', 'main'],
+  },
   // A debug build asks for /dev/phone/index.bundle, which is outside this folder.
   server: { unstable_serverRoot: repository },
 });
