@@ -10,17 +10,17 @@ const PAGES_UNASKED = 5;
  */
 export function useFilledScreen(rows: number, paging: Paging) {
   const { status, hasMore, loadMore } = paging;
-  const [pages, setPages] = useState(0);
-  if (rows >= ROWS_THAT_SCROLL && pages > 0) {
-    setPages(0);
+  const [tried, setTried] = useState({ rows, hasMore, pages: 0 });
+  if (tried.rows !== rows || tried.hasMore !== hasMore) {
+    setTried({ rows, hasMore, pages: 0 });
   }
   const isShort = status === 'ready' && !!hasMore && rows < ROWS_THAT_SCROLL;
-  const goesOn = isShort && pages < PAGES_UNASKED;
+  const goesOn = isShort && tried.pages < PAGES_UNASKED;
 
   useEffect(() => {
     if (goesOn) {
       loadMore?.();
-      setPages(read => read + 1);
+      setTried(before => ({ ...before, pages: before.pages + 1 }));
     }
   }, [goesOn, loadMore, rows]);
   return isShort && !goesOn;

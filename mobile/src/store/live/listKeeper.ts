@@ -71,18 +71,21 @@ export function listKeeper(store: MemberStore, source: ListSource) {
       : NOTHING;
   }
 
-  function dropBelow(last: Entry) {
-    const { entries } = listing();
+  function meetsListing(documents: PlainDocument[]) {
+    const ids = new Set(documents.map(({ id }) => id));
+    return listing().entries.some(({ id }) => ids.has(id));
+  }
+
+  function dropBelow(after: Entry) {
+    const { ascending } = source;
+    const { entries } = mergePage(listing(), {
+      entries: [],
+      after,
+      full: false,
+      ascending,
+    });
     store.dispatch(
-      cache.actions.received({
-        lists: asStored({
-          entries: entries.slice(
-            0,
-            entries.findIndex(({ id }) => id === last.id) + 1,
-          ),
-          complete: false,
-        }),
-      }),
+      cache.actions.received({ lists: asStored({ entries, complete: false }) }),
     );
   }
 
@@ -102,5 +105,13 @@ export function listKeeper(store: MemberStore, source: ListSource) {
     );
   }
 
-  return { listing, firstPage, stillUseful, storePage, dropBelow, storeDenial };
+  return {
+    listing,
+    firstPage,
+    stillUseful,
+    meetsListing,
+    storePage,
+    dropBelow,
+    storeDenial,
+  };
 }

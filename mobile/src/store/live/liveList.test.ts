@@ -38,7 +38,7 @@ function openList(phone, source) {
     denied: () => result.current.denied,
     async scrollToEnd() {
       await server.answer();
-      for (let page = 0; page < 50 && result.current.paging.hasMore; page++) {
+      for (let page = 0; page < 200 && result.current.paging.hasMore; page++) {
         loadMore();
         await server.answer();
       }
@@ -57,7 +57,7 @@ describe('against a model', () => {
   const steps = fc.array(
     fc.oneof(
       fc.record({ add: fc.integer({ min: 1, max: 9 }) }),
-      fc.constant({ add: 30 }),
+      fc.constant({ add: 45 }),
       fc.record({ bump: fc.nat(50) }),
       fc.record({ remove: fc.nat(50) }),
       fc.constantFrom('answer', 'answerOnce', 'loadMore'),
@@ -221,9 +221,37 @@ test('after a long absence only a few pages are read unasked, and scrolling brin
 
   server.put('stubs', ...all);
   await server.answer();
-  expect(view.ids()).toEqual(newestFirst(all).slice(0, 24));
+  expect(view.ids()).toEqual(newestFirst(all).slice(0, 40));
 
   await view.scrollToEnd();
+  expect(view.ids()).toEqual(newestFirst(all));
+});
+
+test('asking for more while a wide gap is being read leaves no hole', async () => {
+  const all = range(1, 150).map(stub);
+  server.put('stubs', ...all.slice(0, 6));
+  const view = openList(await openPhone(), stubs());
+  await server.answer();
+
+  server.put('stubs', ...all);
+  for (let page = 1; page < 10; page++) {
+    await server.answerOnce();
+  }
+  view.loadMore();
+  await view.scrollToEnd();
+
+  expect(view.ids()).toEqual(newestFirst(all));
+});
+
+test('entries that arrive all through a long list take none of it away', async () => {
+  const all = range(1, 150).map(stub);
+  server.put('stubs', ...all.filter(({ at }) => at % 2));
+  const view = openList(await openPhone(), stubs());
+  await view.scrollToEnd();
+
+  server.put('stubs', ...all);
+  await server.answer();
+
   expect(view.ids()).toEqual(newestFirst(all));
 });
 

@@ -10,12 +10,18 @@ import type { RowWatcher } from './rowWatcher';
 // The first page and the latest few stay live, however far one scrolls.
 const LIVE_PAGES = 4;
 // A wider gap is not filled in. What lies below it is dropped, and read again by scrolling.
-const GAP_PAGES = 5;
+const GAP_PAGES = 10;
 
 export type ListContext = {
   store: MemberStore;
   keepListening: KeepListening;
   rows: RowWatcher;
+};
+
+type PageOptions = {
+  onFirstAnswer?(): void;
+  /** Set for a page that fills a gap: how many before it held nothing known. */
+  gapPages?: number;
 };
 
 /** Keeps a listener on each of a list's live pages. */
@@ -25,24 +31,25 @@ export function openLiveList(
 ) {
   const { key, table } = source;
   const pageClosers: (() => void)[] = [];
-  const { listing, firstPage, stillUseful, storePage, dropBelow, storeDenial } =
-    listKeeper(store, source);
+  const keeper = listKeeper(store, source);
   const setPaging = (waiting: boolean) =>
     store.dispatch(cache.actions.received({ paging: { [key]: waiting } }));
+  // When the list is cut short, a page that is open below the cut would leave a hole above it.
+  const closeFurtherPages = () =>
+    pageClosers.splice(1).forEach(close => close());
 
   function openPage(
     after: Entry | undefined,
-    {
-      onFirstAnswer,
-      gapPages = 0,
-    }: { onFirstAnswer?(): void; gapPages?: number } = {},
+    { onFirstAnswer, gapPages }: PageOptions = {},
   ) {
     const openedAt = Date.now();
     let answered = false;
     const retainNeeds = (ids: string[]) =>
       rows.retain(ids.flatMap(id => source.needs?.(id) ?? []));
     // Cached rows mount a few at a time, and would each ask for a query of their own.
-    let releases = [retainNeeds(after ? [] : firstPage().map(({ id }) => id))];
+    let releases = [
+      retainNeeds(after ? [] : keeper.firstPage().map(({ id }) => id)),
+    ];
 
     function hold(ids: string[]) {
       const earlier = releases;
@@ -64,30 +71,35 @@ export function openLiveList(
         const startsOver =
           !after && !answered && Date.now() - openedAt < SLOW_AFTER_MS;
         if (startsOver) {
-          // A further page that was opened meanwhile would leave a hole above it.
-          pageClosers.splice(1).forEach(close => close());
+          closeFurtherPages();
         }
-        const gapAfter = storePage(
+        const width = keeper.meetsListing(documents) ? 0 : (gapPages ?? 0) + 1;
+        const gapAfter = keeper.storePage(
           documents,
           after,
-          startsOver ? stillUseful(documents) : listing(),
+          startsOver ? keeper.stillUseful(documents) : keeper.listing(),
           !answered,
         );
         hold(documents.map(({ id }) => id));
-        if (gapAfter && gapPages < GAP_PAGES) {
-          openPage(gapAfter, { gapPages: gapPages + 1 });
+        if (gapAfter && width < GAP_PAGES) {
+          openPage(gapAfter, { gapPages: width });
         } else if (gapAfter) {
-          dropBelow(gapAfter);
+          closeFurtherPages();
+          keeper.dropBelow(gapAfter);
         }
       },
       () => {
-        storeDenial();
+        keeper.storeDenial();
         hold([]);
       },
     );
 
     pageClosers.push(() => {
       stop();
+      if (after && gapPages !== undefined && !answered) {
+        // Nothing else would fill this gap.
+        keeper.dropBelow(after);
+      }
       hold([]);
     });
     if (pageClosers.length > LIVE_PAGES) {
@@ -100,7 +112,7 @@ export function openLiveList(
   openPage(undefined);
   return {
     loadMore() {
-      const { entries, complete } = listing();
+      const { entries, complete } = keeper.listing();
       if (
         entries.length > 0 &&
         !complete &&
