@@ -9,7 +9,8 @@ export const logFailure = (subject: string) => (error: unknown) =>
 export const logIfPermanent =
   (subject: string) => (error: Error & { code?: unknown }) => {
     const isPermanent =
-      error.code === GrpcStatus.INVALID_ARGUMENT ||
+      (error.code === GrpcStatus.INVALID_ARGUMENT &&
+        !error.message.includes('transaction has expired')) ||
       error instanceof TypeError ||
       error instanceof RangeError;
     if (!isPermanent) {
