@@ -120,6 +120,10 @@ match /users/{uid}/timeline/{postId} {
   allow read: if isOwner(uid);
 }
 
+match /users/{uid}/bookmarks/{authorId} {
+  allow read: if isOwner(uid);
+}
+
 match /posts/{postId}/thread/{commentId} {
   allow read: if isMember() && isShown(stored('posts', postId));
 }

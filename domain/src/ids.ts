@@ -31,9 +31,6 @@ export const conversationIdOf = (memberId: string, peerId: string) =>
 export const messagePath = (id: string) =>
   `conversations/${conversationIdOf(ownerOf(id), addresseeOf(id))}/messages/${id}`;
 
-/** In a timeline, it says that the author has earlier posts to bring in. No post's id has three segments. */
-export const bookmarkIdOf = (authorId: string) => `${authorId}_earlier_posts`;
-
 export function namesAnyOf(path: string, memberIds: readonly string[]) {
   return (
     memberIds.length > 0 &&

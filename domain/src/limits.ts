@@ -27,6 +27,7 @@ export const limits = {
   comment: 500,
   message: 2000,
   mentionsNotified: 10,
+  // More than two pages of the feed, since the app looks for a bookmark only from the second.
   postsPerBackfill: 50,
 
   photosPerPost: 10,

@@ -1,4 +1,3 @@
-import { bookmarkIdOf } from '@porchlight/domain/ids';
 import { limits } from '@porchlight/domain/limits';
 import { db } from '../../backend/src/platform/firestore';
 import {
@@ -100,7 +99,7 @@ test('a new follower scrolls past the posts that the follow brought in, down to 
     await ada.post(`Note ${index}.`);
   }
   await ben.follow(ada.id);
-  await untilStored(`users/${ben.id}/timeline/${bookmarkIdOf(ada.id)}`);
+  await untilStored(`users/${ben.id}/bookmarks/${ada.id}`);
   const phone = await phoneOf(ben);
 
   const seen = new Set();

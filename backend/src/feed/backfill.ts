@@ -1,5 +1,5 @@
 import { FieldPath } from 'firebase-admin/firestore';
-import { bookmarkIdOf, otherOfPair, ownerOf } from '@porchlight/domain/ids';
+import { otherOfPair, ownerOf } from '@porchlight/domain/ids';
 import { limits } from '@porchlight/domain/limits';
 import { db, matching } from '../platform/firestore';
 import { inPages, STUBS_PER_PAGE } from '../platform/pages';
@@ -11,23 +11,28 @@ const newestBy = (source: Source, authorId: string) =>
     .orderBy(FieldPath.documentId(), 'desc')
     .select('createdAt');
 
+const bookmarksOf = (readerId: string) =>
+  db.collection(`users/${readerId}/bookmarks`);
+
 /**
- * Brings in one step of a followed member's posts. A bookmark halfway down the step tells the
- * follower's app to ask for the next, before its reader has scrolled to the end of this one.
+ * Brings in one step of a followed member's posts. Its bookmark is dated halfway down the step,
+ * so that the app asks for the next before its reader has scrolled to the end of this one.
  */
 export function bringPosts(followId: string, from: 'newest' | 'bookmark') {
   const [readerId, authorId] = [ownerOf(followId), otherOfPair(followId)];
-  const bookmarkRef = listOf('posts', readerId).doc(bookmarkIdOf(authorId));
+  const bookmarkRef = bookmarksOf(readerId).doc(authorId);
   const step = newestBy('posts', authorId).limit(limits.postsPerBackfill);
 
   return db.runTransaction(async tx => {
-    const cursor: unknown[] | undefined =
-      from === 'bookmark' ? (await tx.get(bookmarkRef)).get('after') : [];
-    if (!cursor || !(await tx.get(db.doc(`follows/${followId}`))).exists) {
+    const [follow, bookmark] = await tx.getAll(
+      db.doc(`follows/${followId}`),
+      bookmarkRef,
+    );
+    if (!follow?.exists || (from === 'bookmark' && !bookmark?.exists)) {
       return;
     }
     const { docs } = await tx.get(
-      from === 'bookmark' ? step.startAfter(...cursor) : step,
+      from === 'bookmark' ? step.startAfter(...bookmark?.get('after')) : step,
     );
     docs.forEach(post => addStub(tx, 'posts', readerId, post));
     const last = docs[limits.postsPerBackfill - 1];
@@ -37,7 +42,7 @@ export function bringPosts(followId: string, from: 'newest' | 'bookmark') {
         createdAt: docs[Math.floor(docs.length / 2)]?.get('createdAt'),
         after: [last.get('createdAt'), last.id],
       });
-    } else if (from === 'bookmark') {
+    } else if (bookmark?.exists) {
       tx.delete(bookmarkRef);
     }
   });
@@ -58,11 +63,12 @@ export async function syncFollow(followId: string) {
       STUBS_PER_PAGE,
     );
   } else {
-    for (const source of ['posts', 'stories'] as const) {
-      await removeStubs(
-        listOf(source, readerId).where('authorId', '==', authorId),
-        follow.path,
-      );
+    for (const stubs of [
+      bookmarksOf(readerId),
+      listOf('posts', readerId),
+      listOf('stories', readerId),
+    ]) {
+      await removeStubs(stubs.where('authorId', '==', authorId), follow.path);
     }
   }
 }

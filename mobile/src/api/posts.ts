@@ -3,7 +3,14 @@ import { ownerOf, pairId } from '@porchlight/domain/ids';
 import { HOUR } from '@porchlight/domain/limits';
 import { postSchema, type Post } from '@porchlight/domain/posts';
 import { memberRef } from './members';
-import { keyed, list, marksTable, published, type Table } from './sources';
+import {
+  keyed,
+  list,
+  marksTable,
+  published,
+  type QuerySpec,
+  type Table,
+} from './sources';
 
 export const postTable: Table<Post> = {
   schema: postSchema,
@@ -35,6 +42,13 @@ export const timeline = (me: string) =>
     needs: id => [postRef(id), memberRef(ownerOf(id)), likeRef(me, id)],
     cached: true,
   });
+
+/** The followed member whose earlier posts the timeline will lack first. */
+export const nextBookmark = (me: string): QuerySpec => ({
+  collection: `users/${me}/bookmarks`,
+  orderBy: 'createdAt',
+  limit: 1,
+});
 
 export const communityGrid = list({
   collection: 'grid',

@@ -1,16 +1,11 @@
-import isEqual from 'fast-deep-equal';
-import { bookmarkIdOf, ownerOf } from '@porchlight/domain/ids';
 import { closeDiscard, discardSchema, dueDiscards } from '../api/discards';
 import { memberTable, profileChanges } from '../api/members';
-import { timeline } from '../api/posts';
 import { logFailure } from '../utils/errors';
 import { account } from './account';
 import { cache } from './cache';
-import type { Entry } from './live/mergePage';
 import { parseRow } from './live/parseRow';
 import { outbox } from './outbox/outbox';
 import type { Runtime } from './runtime';
-import { watch } from './state';
 
 // What an admitted member's app does in the background.
 
@@ -59,25 +54,6 @@ export function watchDiscards({
         .catch(logFailure('closing a discard'));
     }
   });
-}
-
-/** Asks for a followed member's earlier posts once the feed has been read down to their bookmark. */
-export function watchBookmarks({ store, sender, me }: Runtime) {
-  const { key } = timeline(me);
-  let reached: Entry[] = [];
-  return watch(
-    store,
-    state => state.cache.lists[key]?.entries,
-    (entries = []) => {
-      const before = reached;
-      reached = entries.filter(({ id }) => id === bookmarkIdOf(ownerOf(id)));
-      for (const bookmark of reached) {
-        if (!before.some(known => isEqual(known, bookmark))) {
-          sender.queue({ act: 'askForEarlierPosts', id: ownerOf(bookmark.id) });
-        }
-      }
-    },
-  );
 }
 
 export const compareClocks = ({ store, call }: Runtime) =>

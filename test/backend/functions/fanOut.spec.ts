@@ -1,6 +1,6 @@
-import { bookmarkIdOf } from '@porchlight/domain/ids';
 import { limits } from '@porchlight/domain/limits';
 import { urlsOf } from '@porchlight/domain/media';
+import { nextBookmark } from '../../../mobile/src/api/posts';
 import { expect, test } from '../support/fixtures';
 import { documentOf, photo, writes } from '../support/samples';
 import { all, countIn, idsIn, storeMany, tracesOf } from '../support/stored';
@@ -68,17 +68,19 @@ test('a follow brings 600 earlier posts in a step at a time, and an unfollow tak
     read += limits.postsPerBackfill
   ) {
     await triggers.settle();
-    expect(await timeline()).toEqual(
-      [bookmarkIdOf(ada.id), ...newestFirst.slice(0, read)].sort(),
-    );
+    expect(await timeline()).toEqual(newestFirst.slice(0, read).sort());
+    expect(await ben.phone.read(nextBookmark(ben.id))).toMatchObject([
+      { id: ada.id },
+    ]);
     await ben.phone.write(writes.askForEarlierPosts(ada.id));
   }
   await triggers.settle();
   expect(await timeline()).toEqual(newestFirst.toSorted());
+  expect(await countIn('bookmarks')).toBe(0);
 
   await ben.follow(ada.id, false);
   await expectToResume((await triggers.take())[0], {
-    transactions: 1,
+    transactions: 2,
     from: 600,
     to: 0,
   });
@@ -100,7 +102,9 @@ test('a request for earlier posts that comes after the unfollow brings nothing',
   await ben.follow(ada.id, false);
   await triggers.settle();
   await deliver(late);
-  expect(await countIn('timeline')).toBe(0);
+  expect([await countIn('timeline'), await countIn('bookmarks')]).toEqual([
+    0, 0,
+  ]);
 });
 
 test('a deleted post loses pages of likes and comments though that is cut off at every step', async ({

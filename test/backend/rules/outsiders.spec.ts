@@ -44,6 +44,7 @@ test('every collection is closed to outsiders and to writes that the app does no
   await liveALittle({ ada, ben, cleo, mod, triggers });
   await suspend(mod, cleo);
   await patch('unknown/document', { ownerId: ada.id });
+  await patch(`users/${ada.id}/bookmarks/${ben.id}`, { createdAt: new Date() });
   const refs = await specimens(ada);
   const readable = phone =>
     collectionsAllowing(refs, ref => phone.read(ref.path));
@@ -63,6 +64,7 @@ test('every collection is closed to outsiders and to writes that the app does no
       ]),
     );
     expect(await listable(ada.phone)).toEqual([
+      'bookmarks',
       'grid',
       'inbox',
       'liveRooms',

@@ -4,6 +4,7 @@ import {
   commentTable,
   communityGrid,
   likeTable,
+  nextBookmark,
   postsBy,
   postTable,
   rsvpTable,
@@ -238,7 +239,10 @@ test('members read the shared lists and their own timeline', async ({
       },
       ada.phone.list,
     ),
-    denies: { 'another’s timeline': () => ada.phone.list(timeline(ben.id)) },
+    denies: {
+      'another’s timeline': () => ada.phone.list(timeline(ben.id)),
+      'another’s bookmarks': () => ada.phone.read(nextBookmark(ben.id)),
+    },
   });
 });
 

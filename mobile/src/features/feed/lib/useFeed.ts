@@ -5,6 +5,7 @@ import { timeline } from '../../../api/posts';
 import { useMe, useStored } from '../../../store/hooks';
 import { selectItems } from '../../../store/selectors';
 import { usePostList } from '../../posts/lib/usePostList';
+import { useEarlierPosts } from './useEarlierPosts';
 
 const useRecentFollows = (on: boolean) =>
   useStored(
@@ -58,7 +59,7 @@ export function useFeed() {
         ),
       [ids, heldIds, justUnfollowed],
     ),
-    paging,
+    paging: useEarlierPosts(paging),
     latestOwnId,
     hasNew: heldIds.length > 0,
     showNew: () => setShownUpTo(0),

@@ -7,7 +7,6 @@ import { useContent, useRuntime, useStored } from '../../../store/hooks';
 import { posts } from '../../../store/overlay';
 import {
   compareClocks,
-  watchBookmarks,
   watchDiscards,
   watchProfileChanges,
 } from '../../../store/upkeep';
@@ -37,7 +36,6 @@ function Upkeep() {
   const offline = useStored(health.selectors.isOffline);
   useRefusalNotices();
   useEffect(() => watchProfileChanges(runtime), [runtime]);
-  useEffect(() => watchBookmarks(runtime), [runtime]);
   useEffect(() => watchDiscards(runtime), [runtime]);
   useEffect(() => {
     if (!foreground) {
