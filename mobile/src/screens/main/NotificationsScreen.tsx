@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { notificationList, notificationTable } from '../../api/notifications';
 import { Hint } from '../../components/Hint';
 import { PagedList } from '../../components/PagedList';
@@ -37,14 +37,20 @@ export function NotificationsScreen({
     }
   }, [sender, me, upTo]);
 
+  const rows = useMemo(
+    () =>
+      entries.map(({ id, order }, index) => ({
+        id,
+        day: dayHeading(Number(order), Number(entries[index - 1]?.order)),
+      })),
+    [entries],
+  );
+
   return (
     <Page title="Notifications">
       <PagedList
         shape="rows"
-        data={entries.map(({ id, order }, index) => ({
-          id,
-          day: dayHeading(Number(order), Number(entries[index - 1]?.order)),
-        }))}
+        data={rows}
         paging={paging}
         keyExtractor={({ id }) => id}
         renderItem={renderRow}
