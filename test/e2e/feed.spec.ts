@@ -98,9 +98,18 @@ test('a new follower scrolls past the posts that the follow brought in, down to 
   for (let index = 0; index < count; index++) {
     await ada.post(`Note ${index}.`);
   }
-  await ben.follow(ada.id);
-  await untilStored(`users/${ben.id}/bookmarks/${ada.id}`);
+  await untilStored(`users/${ada.id}/timeline/${await ada.post('Latest')}`);
   const phone = await phoneOf(ben);
+
+  await test.step('the feed reads one page while it lies under the profile', async () => {
+    await phone.openLink('profile', ada.id);
+    await phone.tap('Follow Ada');
+    await expect.poll(phone.stored).toContain('Latest');
+    // Time for a list that would go on paging to do so, and to be saved.
+    await phone.page.waitForTimeout(3000);
+    expect(await phone.stored()).not.toContain(`Note ${count - 25}.`);
+    await phone.tap('Back');
+  });
 
   const seen = new Set();
   await phone.page.mouse.move(200, 400);

@@ -40,6 +40,7 @@ export const timeline = (me: string) =>
     collection: `users/${me}/timeline`,
     orderBy: 'createdAt',
     needs: id => [postRef(id), memberRef(ownerOf(id)), likeRef(me, id)],
+    growsByFollowing: true,
     cached: true,
   });
 

@@ -39,6 +39,8 @@ type ListSpec = Pick<QuerySpec, 'collection' | 'where' | 'ascending'> &
     orderBy: string;
     pageSize?: number;
     startAfter?(): Cursor;
+    /** Following someone puts new entries all through it. */
+    growsByFollowing?: boolean;
     /** Set when the listed documents are rows themselves, and not stubs. */
     table?: Table<unknown>;
     /** Rows to load with each entry. A stub shows only while its first one exists. */

@@ -3,6 +3,7 @@ import {
   type LegendListProps,
   type LegendListRef,
 } from '@legendapp/list/react-native';
+import { useIsFocused } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {
@@ -94,7 +95,13 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const { PullToRefresh } = useDevice();
   const [refreshing, setRefreshing] = useState(false);
-  const gaveUp = useFilledScreen(list.data.length, paging);
+  // Under another screen the rows can have no height, and the list would page to its very end.
+  const focused = useIsFocused();
+  const gaveUp = useFilledScreen(list.data.length, {
+    ...paging,
+    hasMore: focused && paging.hasMore,
+  });
+  const scrolls = focused && list.data.length >= ROWS_THAT_SCROLL;
   const renderRow = useMemo(() => rowByRow(renderItem), [renderItem]);
 
   async function refresh() {
@@ -106,9 +113,7 @@ export function PagedList<Item>({
   const drawList: PullToRefreshProps['children'] = control => (
     <LegendList
       recycleItems={false}
-      onEndReached={
-        list.data.length >= ROWS_THAT_SCROLL ? paging.loadMore : undefined
-      }
+      onEndReached={scrolls ? paging.loadMore : undefined}
       onEndReachedThreshold={0.3}
       refreshControl={control}
       ListEmptyComponent={

@@ -1,6 +1,7 @@
 import pTimeout from 'p-timeout';
 import { pageOf, type ListSource } from '../../api/sources';
 import { cache } from '../cache';
+import { selectItems } from '../selectors';
 import type { MemberStore } from '../state';
 import { SLOW_AFTER_MS, type KeepListening } from './keepListening';
 import { listKeeper } from './listKeeper';
@@ -38,6 +39,16 @@ export function openLiveList(
   const closeFurtherPages = () =>
     pageClosers.splice(1).forEach(close => close());
 
+  // Reading on down to the entries that a follow has pushed away would cost pages that nobody sees.
+  function isReshuffledNearTop() {
+    const state = store.getState();
+    return (
+      source.growsByFollowing &&
+      !(key in state.cache.paging) &&
+      selectItems(state, 'follow').some(({ write }) => write.on)
+    );
+  }
+
   function openPage(
     after: Entry | undefined,
     { onFirstAnswer, gapPages }: PageOptions = {},
@@ -68,8 +79,8 @@ export function openLiveList(
       pageOf(source, after),
       documents => {
         // A prompt first page replaces what was cached. After a wait, the member may be reading it.
-        const startsOver =
-          !after && !answered && Date.now() - openedAt < SLOW_AFTER_MS;
+        const isPrompt = !answered && Date.now() - openedAt < SLOW_AFTER_MS;
+        const startsOver = !after && (isPrompt || isReshuffledNearTop());
         if (startsOver) {
           closeFurtherPages();
         }

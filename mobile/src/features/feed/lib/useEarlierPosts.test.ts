@@ -12,10 +12,11 @@ const cats = postsAt('cat', [...range(1, 150), ...range(401, 430)]);
 const idsOf = posts =>
   posts.toSorted((a, b) => b.createdAt - a.createdAt).map(({ id }) => id);
 
-async function openFeed() {
+async function openFeed(already = cats) {
   const server = createServer();
-  putInFeed(server, ...cats);
-  const { result } = (await openPhone()).show(useFeed);
+  putInFeed(server, ...already);
+  const phone = await openPhone();
+  const { result } = phone.show(useFeed);
   let steps = 0;
 
   /** What the functions do for a follow, and then for each request. */
@@ -46,7 +47,7 @@ async function openFeed() {
       }
     }
   }
-  return { server, result, bringStep, scroll };
+  return { server, phone, result, bringStep, scroll };
 }
 
 test('the first page asks for nothing, and reads no bookmark', async () => {
@@ -86,4 +87,20 @@ test('a follow made far down the feed brings posts in down to the reader', async
   await scroll(3);
 
   expect(server.commit).toHaveBeenCalledTimes(2);
+});
+
+test('following a busy member from a quiet feed reads one page, and scrolling brings the rest', async () => {
+  const quiet = postsAt('cat', [1, 2]);
+  const { server, phone, result, bringStep, scroll } = await openFeed(quiet);
+  await server.answer();
+
+  phone.queue({ act: 'follow', id: 'ben', on: true, others: 0 });
+  await server.answer();
+  server.commit.mockClear();
+  await bringStep();
+  expect(result.current.ids).toEqual(idsOf(bens).slice(0, 20));
+  expect(server.commit).not.toHaveBeenCalled();
+
+  await scroll(10);
+  expect(result.current.ids).toEqual(idsOf([...bens, ...quiet]));
 });
