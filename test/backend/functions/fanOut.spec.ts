@@ -17,36 +17,22 @@ async function expectToResume(event, { transactions, from, to }) {
   expect(await countIn('timeline')).toBe(to);
 }
 
-test('a post reaches 10,000 followers though its fan-out is cut off', async ({
+test('a post reaches 10,000 followers and its deletion takes it back, though both are cut off', async ({
   ada,
   triggers,
 }) => {
   test.slow();
   await triggers.settle();
-  await ada.post('Hello');
+  const postId = await ada.post('Hello');
   const [posted] = await triggers.take();
   await storeMany(10_000, index =>
     documentOf(writes.follow(ada.id), `fan${index}`),
   );
   await expectToResume(posted, { transactions: 10, from: 0, to: 10_001 });
-});
 
-test('a deleted post leaves every timeline though that is cut off', async ({
-  ada,
-  triggers,
-}) => {
-  await storeMany(600, index =>
-    documentOf(writes.follow(ada.id), `fan${index}`),
-  );
-  await triggers.take();
-  const postId = await ada.post('Hello');
-  await triggers.settle();
   await ada.write(writes.delete('post', postId));
-  await expectToResume((await triggers.take())[0], {
-    transactions: 2,
-    from: 601,
-    to: 0,
-  });
+  const deleted = (await triggers.take()).find(({ name }) => name === 'onPost');
+  await expectToResume(deleted, { transactions: 11, from: 10_001, to: 0 });
 });
 
 test('a follow brings 600 earlier posts in a step at a time, and an unfollow takes them out though it is cut off', async ({
